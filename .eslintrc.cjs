@@ -1,0 +1,61 @@
+const { readdirSync } = require('node:fs');
+
+/** What each folder under src may import, besides itself. */
+const allowed = {
+  pages: ['components', 'api', 'redux', 'utils'],
+  components: ['utils'],
+  redux: ['api', 'utils'],
+  api: ['utils'],
+  utils: [],
+};
+
+const layers = Object.entries(allowed).map(([folder, others]) => ({
+  target: `./src/${folder}`,
+  from: '.',
+  except: ['./node_modules', ...[folder, ...others].map(name => `./src/${name}`)],
+  message: `src/${folder} may import only: ${[folder, ...others].join(', ')}.`,
+}));
+
+const pages = readdirSync(`${__dirname}/src/pages`)
+  .filter(page => page !== 'navigation')
+  .map(page => ({
+    target: `./src/pages/${page}`,
+    from: './src/pages',
+    except: [`./${page}`],
+    message: 'Only navigation imports across page folders.',
+  }));
+
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  plugins: ['import'],
+  env: { es2022: true },
+  ignorePatterns: ['dist/', 'coverage/', 'android/', 'ios/', 'test-results/'],
+  rules: {
+    'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layers, ...pages] }],
+    'import/no-duplicates': 'error',
+    'import/no-cycle': ['error', { ignoreExternal: true }],
+    'react-native/no-unused-styles': 'error',
+  },
+  settings: { 'import/ignore': ['node_modules'] },
+  overrides: [
+    { files: ['*.web.js', 'web/**', 'e2e/**', 'tools/bench/**'], env: { browser: true } },
+    { files: ['*.cjs', '*.config.js', 'tools/**', 'e2e/**', 'test/**'], env: { node: true } },
+    {
+      files: ['src/utils/**'],
+      excludedFiles: ['*.test.js'],
+      rules: {
+        'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@*'] }],
+        'no-restricted-properties': [
+          'error',
+          { object: 'Date', property: 'now', message: 'In utils, time is an argument.' },
+        ],
+      },
+    },
+    {
+      files: ['*.test.js', 'test/**'],
+      env: { jest: true, node: true },
+      rules: { 'import/no-restricted-paths': 'off' },
+    },
+  ],
+};

@@ -1,0 +1,12 @@
+require('dotenv').config({ quiet: true });
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'transform-inline-environment-variables',
+      { include: ['MWR_FORECAST_URL', 'MWR_SEARCH_URL', 'MWR_API_KEY', 'MWR_MAPBOX_TOKEN'] },
+    ],
+  ],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};
