@@ -1,0 +1,3 @@
+<resources>
+  <string name="app_name">Moto Weather</string>
+</resources>
