@@ -28,6 +28,14 @@
  */
 
 /**
+ * @typedef {object} PlaceSearch
+ * @property {Place[]} places
+ * @property {string | null} message Why there are no places to show.
+ * @property {Place['source']} source
+ * @property {() => void} submit Searches at once, whatever the text's length.
+ */
+
+/**
  * The weather during the hour that starts at `time`. Null means not reported.
  * @typedef {object} Hour
  * @property {number} time
@@ -53,7 +61,7 @@
  * @property {number} fetchedAt
  * @property {Zone} zone
  * @property {number | null} elevationM The height the forecast is for.
- * @property {boolean} sample The provider marked it as made-up weather.
+ * @property {string | null} notice A label that the source wants shown with its weather.
  * @property {Hour[]} hours In time order; there may be gaps.
  */
 
@@ -86,6 +94,17 @@
  * @typedef {Place | 'here'} Waypoint
  * @typedef {{ start: Waypoint, stops: Place[], destination: Waypoint }} Itinerary
  * @typedef {Itinerary & { id: string, name: string, createdAt: string }} SavedRoute
+ */
+
+/**
+ * @typedef {object} Settings
+ * @property {boolean} disclaimerAccepted
+ * @property {{ type: BikeType, updatedAt: string } | null} bike
+ * @property {Units['speedUnit']} speedUnit
+ * @property {Units['tempUnit']} tempUnit
+ * @property {boolean} highContrast
+ * @property {Place | null} place Shown on Now instead of the rider's position.
+ * @property {number | null} rideHomeHour 0 to 23.
  */
 
 /**

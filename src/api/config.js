@@ -1,0 +1,14 @@
+import { environment } from './device/environment';
+
+const { settings } = environment;
+const paid = settings.apiKey ? 'customer-' : '';
+
+export const config = {
+  forecastUrl: settings.forecastUrl || `https://${paid}api.open-meteo.com/v1/forecast`,
+  searchUrl: settings.searchUrl || `https://${paid}geocoding-api.open-meteo.com/v1/search`,
+  apiKey: settings.apiKey || undefined,
+  mapboxUrl: 'https://api.mapbox.com/search/geocode/v6',
+  mapboxToken: settings.mapboxToken || '',
+  /** Empty means no map tiles. */
+  mapStyleUrl: settings.mapStyleUrl ?? 'https://tiles.openfreemap.org/styles/positron',
+};

@@ -1,0 +1,11 @@
+/** @type {typeof import('./connection').watchConnection} */
+export function watchConnection(listener) {
+  const report = () => listener(navigator.onLine);
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  report();
+  return () => {
+    window.removeEventListener('online', report);
+    window.removeEventListener('offline', report);
+  };
+}

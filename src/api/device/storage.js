@@ -1,0 +1,8 @@
+/** @import { KeyValueStore } from './contracts' */
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+/** What the rider chose and saved. @type {KeyValueStore} */
+export const riderStore = createAsyncStorage('rider');
+
+/** Apart from the rider's data, so that clearing it can never touch that. @type {KeyValueStore} */
+export const cacheStore = createAsyncStorage('cache');

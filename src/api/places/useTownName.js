@@ -1,0 +1,15 @@
+/** @import { Cell } from '../../utils/types' */
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { config } from '../config';
+import { townIn } from './mapbox';
+
+/** The town in a cell, held in memory only. Null without Mapbox. @param {Cell | null} cell */
+export function useTownName(cell) {
+  const { data } = useQuery({
+    queryKey: ['town', cell],
+    queryFn: cell && config.mapboxToken ? ({ signal }) => townIn(cell, signal) : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  return data ?? null;
+}

@@ -1,0 +1,20 @@
+/** @import { BikeType, Settings } from '../utils/types' */
+/** @import { createStore, RootState } from './store' */
+import { useDispatch, useSelector } from 'react-redux';
+import { selectSettings } from './settingsSlice';
+
+/** @type {import('react-redux').UseDispatch<ReturnType<typeof createStore>['dispatch']>} */
+export const useAppDispatch = useDispatch.withTypes();
+
+/** @type {import('react-redux').UseSelector<RootState>} */
+export const useAppSelector = useSelector.withTypes();
+
+/** @template {keyof Settings} Name @param {Name} name @returns {Settings[Name]} */
+export const useSetting = name => useAppSelector(state => selectSettings(state)[name]);
+
+/** For screens past the first launch, which cannot be reached without a bike. */
+export const useBike = () => /** @type {BikeType} */ (useSetting('bike')?.type);
+
+/** How many records under a key prefix could not be read. @param {string} prefix */
+export const useUnreadCount = prefix =>
+  useAppSelector(state => state.storage.unread.filter(key => key.startsWith(prefix)).length);

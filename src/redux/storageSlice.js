@@ -1,0 +1,21 @@
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+/** What went wrong with reading and writing. Never stored. */
+export const storageSlice = createSlice({
+  name: 'storage',
+  initialState: { unread: /** @type {string[]} */ ([]), listFailed: false, saveFailed: false },
+  reducers: {
+    saveFinished: (state, /** @type {PayloadAction<{ failed: boolean }>} */ action) => {
+      state.saveFailed = action.payload.failed;
+    },
+    /** The payload is a key prefix. Those records are backed up, then removed. */
+    unreadSetAside: (state, /** @type {PayloadAction<string>} */ action) => {
+      state.unread = state.unread.filter(key => !key.startsWith(action.payload));
+    },
+  },
+});
+
+export const { saveFinished, unreadSetAside } = storageSlice.actions;
+
+export const saveRetried = createAction('storage/saveRetried');

@@ -1,0 +1,15 @@
+/** @param {string} text */
+export const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Typed text without its stray spaces, and with accents in one form. @param {string} text */
+export const tidy = text => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** For comparing text whatever its case and accents. @param {string} text */
+export const folded = text =>
+  tidy(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** Joins the parts that are present as sentences. @param {unknown[]} parts */
+export const sentences = parts => parts.filter(Boolean).join('. ');

@@ -1,0 +1,37 @@
+/** @typedef {{ lat: number, lon: number }} Point */
+
+const EARTH_RADIUS_KM = 6371.0088;
+export const RADIANS = Math.PI / 180;
+
+/** Great-circle distance. @param {Point} a @param {Point} b */
+export function distanceKm(a, b) {
+  const h =
+    Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(a.lat * RADIANS) *
+      Math.cos(b.lat * RADIANS) *
+      Math.sin(((b.lon - a.lon) * RADIANS) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(h)));
+}
+
+/** @param {Point} point */
+const unitVector = ({ lat, lon }) => [
+  Math.cos(lat * RADIANS) * Math.cos(lon * RADIANS),
+  Math.cos(lat * RADIANS) * Math.sin(lon * RADIANS),
+  Math.sin(lat * RADIANS),
+];
+
+/**
+ * The point a fraction of the short way between two different points.
+ * @param {Point} a
+ * @param {Point} b
+ * @param {number} fraction
+ * @returns {Point}
+ */
+export function along(a, b, fraction) {
+  const angle = distanceKm(a, b) / EARTH_RADIUS_KM;
+  const to = unitVector(b);
+  const [x, y, z] = unitVector(a).map(
+    (from, i) => from * Math.sin((1 - fraction) * angle) + to[i] * Math.sin(fraction * angle),
+  );
+  return { lat: Math.atan2(z, Math.hypot(x, y)) / RADIANS, lon: Math.atan2(y, x) / RADIANS };
+}

@@ -1,0 +1,28 @@
+/** @import { Reminder, Zone } from '../types' */
+import { DAY, HOUR, MINUTE } from '../time/durations';
+import { instantOf, localDay } from '../time/zone';
+
+/** @typedef {{ weekday: number, hour: number, minute: number }} WeeklyTime Monday is 1. */
+
+/** @param {{ hour: number, minute: number }} time */
+export const sinceMidnight = ({ hour, minute }) => hour * HOUR + minute * MINUTE;
+
+/**
+ * The first moment after `now` at which the zone's clocks reach the weekly time.
+ * @param {WeeklyTime} weekly
+ * @param {Zone} zone
+ * @param {number} now
+ */
+export function nextOccurrence(weekly, zone, now) {
+  // From yesterday, because a skipped late-evening time can move past midnight.
+  const from = localDay(zone, now) - 1;
+  // Day 0 was a Thursday.
+  const day = from + ((((weekly.weekday - 4 - from) % 7) + 7) % 7);
+  const wall = day * DAY + sinceMidnight(weekly);
+  const first = instantOf(zone, wall);
+  return first > now ? first : instantOf(zone, wall + 7 * DAY);
+}
+
+/** @param {Reminder} reminder @param {Zone} zone @param {number} now */
+export const nextDue = ({ weekdays, hour, minute }, zone, now) =>
+  Math.min(...weekdays.map(weekday => nextOccurrence({ weekday, hour, minute }, zone, now)));

@@ -1,0 +1,70 @@
+/** @import { Zone } from '../types' */
+import { DAY, MINUTE } from './durations';
+
+/** @typedef {(time: number) => number} OffsetReader */
+
+/**
+ * Null where the device does not know the zone, which happens with valid names on phones.
+ * @param {string} timeZone
+ * @returns {OffsetReader | null}
+ */
+function createReader(timeZone) {
+  /** @type {Intl.DateTimeFormat} */
+  let formatter;
+  try {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  } catch {
+    return null;
+  }
+  /** @type {OffsetReader} */
+  const exact = time => {
+    const [month, day, year, hour, minute] = formatter.format(time).split(/\D+/).map(Number);
+    return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(time / MINUTE) * MINUTE;
+  };
+  // Intl is slow on phones, so it is asked once a day, and per time only on a clock-change day.
+  /** @type {Record<number, number>} */
+  const byDay = {};
+  /** @param {number} day */
+  const atMidnight = day => (byDay[day] ??= exact(day * DAY));
+  return time => {
+    const day = Math.floor(time / DAY);
+    return atMidnight(day) === atMidnight(day + 1) ? atMidnight(day) : exact(time);
+  };
+}
+
+/** @type {Map<string, OffsetReader | null>} */
+const readers = new Map();
+
+/** Milliseconds that the zone's clocks are ahead of UTC. @param {Zone} zone @param {number} time */
+export function offsetAt(zone, time) {
+  if (!readers.has(zone.name)) {
+    readers.set(zone.name, createReader(zone.name));
+  }
+  return readers.get(zone.name)?.(time) ?? zone.offsetS * 1000;
+}
+
+/** The zone's clock reading, as a time to be read in UTC. @param {Zone} zone @param {number} time */
+export const wallClock = (zone, time) => time + offsetAt(zone, time);
+
+/** Days since 1970 on the zone's calendar. @param {Zone} zone @param {number} time */
+export const localDay = (zone, time) => Math.floor(wallClock(zone, time) / DAY);
+
+/**
+ * When the zone's clocks show `wall`. A reading that a clock change repeats gives its first
+ * showing; one that is skipped moves on by the length of the skip.
+ * @param {Zone} zone
+ * @param {number} wall
+ */
+export function instantOf(zone, wall) {
+  const before = wall - offsetAt(zone, wall - DAY);
+  const after = wall - offsetAt(zone, wall + DAY);
+  return wallClock(zone, before) !== wall && wallClock(zone, after) === wall ? after : before;
+}
