@@ -10,5 +10,6 @@ export const createQueryClient = () =>
         networkMode: 'always',
         refetchOnReconnect: 'always',
       },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

@@ -3,14 +3,14 @@ import { percent, rain, speed, temperature, visibility } from './units';
 
 /** @type {Record<ReasonCode, (value: number, units: Units) => string>} */
 const WORDING = {
-  iceRain: () => 'Ice risk: rain near freezing',
-  iceEarlierRain: hours => `Ice risk: rain from ${hours} h ago may have frozen`,
+  iceRain: () => 'Ice risk: wet road near freezing',
+  iceEarlierRain: hours => `Ice risk: what fell ${hours} h ago may have frozen`,
   iceSnow: () => 'Ice risk on the road',
-  iceEarlierSnow: hours => `Ice risk: snow or freezing rain ${hours} h ago`,
+  iceEarlierSnow: hours => `Ice risk from snow ${hours} h ago`,
   iceFrost: () => 'Ice risk: damp air near freezing',
   wetRain: () => 'Wet road',
   wetEarlierRain: hours => `Road likely still wet from rain ${hours} h ago`,
-  wetEarlierSnow: hours => `Road likely still wet from snow or sleet ${hours} h ago`,
+  wetEarlierSnow: hours => `Road likely still wet from snow ${hours} h ago`,
   wetAir: () => 'Road likely wet from damp air',
   thunder: () => 'Thunder and lightning',
   snow: () => 'Snow',

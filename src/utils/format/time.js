@@ -14,9 +14,6 @@ export const wallTime = (wall, hour12) => moment.utc(wall).format(hour12 ? 'h:mm
 /** @param {number} time @param {Clock} clock */
 export const clockTime = (time, { zone, hour12 }) => wallTime(wallClock(zone, time), hour12);
 
-/** As `clockTime`, but "3 PM" for a whole hour. @param {number} time @param {Clock} clock */
-export const shortTime = (time, clock) => clockTime(time, clock).replace(':00 ', ' ');
-
 /** @param {number} time @param {Clock} clock */
 export function dayName(time, { zone, now }) {
   const day = localDay(zone, time);
@@ -36,6 +33,18 @@ export const timeSpan = (from, to, clock) =>
   localDay(clock.zone, from) === localDay(clock.zone, to - 1)
     ? `${dayTime(from, clock)}–${clockTime(to, clock)}`
     : `${dayTime(from, clock)} to ${dayTime(to, clock)}`;
+
+/** The words on one hour of a strip. @param {number} time @param {Clock} clock */
+export function stripLabels(time, { zone, hour12 }) {
+  const wall = moment.utc(wallClock(zone, time));
+  const hour = wallTime(+wall, hour12);
+  return {
+    day: moment.weekdaysShort(wall.day()),
+    hour: hour.replace(':00 ', ' '),
+    spoken: `${moment.weekdays(wall.day())} ${hour}`,
+    startsDay: wall.hour() === 0,
+  };
+}
 
 /** "2 h 5 min". @param {number} milliseconds */
 export function duration(milliseconds) {

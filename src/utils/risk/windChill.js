@@ -2,6 +2,9 @@ import { LIMITS } from './thresholds';
 
 export const RIDING_SPEEDS_KMH = [50, 100];
 
+/** @param {number | null} tempC */
+export const hasWindChill = tempC => tempC !== null && tempC < LIMITS.windChillBelowC;
+
 /**
  * Felt temperature when riding straight into the wind; null where the formula does not apply.
  * @param {number | null} tempC
@@ -9,7 +12,7 @@ export const RIDING_SPEEDS_KMH = [50, 100];
  * @param {number} ridingKmh
  */
 export function windChillC(tempC, windKmh, ridingKmh) {
-  if (tempC === null || tempC >= LIMITS.windChillBelowC) {
+  if (tempC === null || !hasWindChill(tempC)) {
     return null;
   }
   const v = (ridingKmh + (windKmh ?? 0)) ** 0.16;

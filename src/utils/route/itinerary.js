@@ -18,6 +18,19 @@ export const waypointName = waypoint => (waypoint === 'here' ? HERE : waypoint.n
 const identity = waypoint =>
   waypoint === 'here' ? waypoint : `${waypoint.label}|${cellKey(waypoint.cell)}`;
 
+/** Equal for two itineraries through the same places. @param {Itinerary} itinerary */
+export const itineraryKey = itinerary => waypointsOf(itinerary).map(identity).join('\n');
+
+/** @param {Itinerary} itinerary */
+export function defaultName({ start, destination }) {
+  if (identity(start) === identity(destination)) {
+    return start === 'here' ? 'Round trip' : `Round trip from ${start.name}`;
+  }
+  return start === 'here'
+    ? `To ${waypointName(destination)}`
+    : `${start.name} to ${waypointName(destination)}`;
+}
+
 /** @typedef {'samePlace' | 'tooLong' | 'noPosition'} Refusal */
 
 /**

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './tools/chromium.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  workers: '75%',
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'de-DE',
+    timezoneId: 'Europe/Rome',
+    geolocation: { latitude: 45.4642, longitude: 9.19 },
+    permissions: ['geolocation'],
+  },
+  projects: [
+    { name: 'text-100', use: { launchOptions: launchOptions(1) } },
+    { name: 'text-200', use: { launchOptions: launchOptions(2) }, testMatch: ['readable.spec.js', 'largeText.spec.js'] },
+  ],
+});

@@ -1,0 +1,81 @@
+/** @import { Reminder } from '../utils/types' */
+/** @import { Clock } from '../utils/format/time' */
+import { StyleSheet, View } from 'react-native';
+import { clockTime, dayName, wallTime } from '../utils/format/time';
+import { weekdaysText } from '../utils/format/weekdays';
+import { nextDue, sinceMidnight } from '../utils/reminders/nextOccurrence';
+import { Button, IconButton } from './base/Button';
+import { ErrorText } from './base/Notice';
+import { SwipeRow } from './base/SwipeRow';
+import { Tappable } from './base/Tappable';
+import { Text } from './base/Text';
+import { Toggle } from './base/Toggle';
+import { useLayout } from './theme/Display';
+import { layout } from './theme/layout';
+import { SPACE } from './theme/tokens';
+
+/** @typedef {{ text: string, fix: { label: string, onPress: () => void } | null }} Trouble */
+
+/**
+ * @param {object} props
+ * @param {Reminder} props.reminder
+ * @param {Clock} props.clock
+ * @param {Trouble | null} props.trouble Why it may not fire.
+ * @param {() => void} props.onEdit
+ * @param {(enabled: boolean) => void} props.onSwitch
+ * @param {() => void} props.onDelete
+ */
+export function ReminderRow({ reminder, clock, trouble, onEdit, onSwitch, onDelete }) {
+  const { cramped } = useLayout();
+  const { label, weekdays, enabled } = reminder;
+  const time = wallTime(sinceMidnight(reminder), clock.hour12);
+  const name = `${label || 'reminder'} at ${time}`;
+  return (
+    <SwipeRow onDelete={onDelete}>
+      <View testID="reminder-row">
+        <View style={!cramped && styles.line}>
+          <Tappable
+            accessibilityHint="Edits the reminder"
+            onPress={onEdit}
+            style={[layout.cell, !cramped && layout.fill]}
+          >
+            <Text variant="title" muted={!enabled}>
+              {time}
+            </Text>
+            {!!label && <Text bold>{label}</Text>}
+            <Text variant="small">{weekdaysText(weekdays)}</Text>
+            <Text variant="small" muted>
+              {enabled ? `Next: ${dueText(reminder, clock)}` : 'Off'}
+            </Text>
+          </Tappable>
+          <View style={styles.line}>
+            <Toggle label={`Alerts for ${name}`} value={enabled} onChange={onSwitch} />
+            <IconButton icon="trash-can-outline" label={`Delete ${name}`} onPress={onDelete} />
+          </View>
+        </View>
+        {trouble && (
+          <View style={[layout.cell, layout.stack, styles.trouble]}>
+            <ErrorText>{trouble.text}</ErrorText>
+            {trouble.fix && <Button {...trouble.fix} />}
+          </View>
+        )}
+      </View>
+    </SwipeRow>
+  );
+}
+
+/** @param {Reminder} reminder @param {Clock} clock */
+function dueText(reminder, clock) {
+  const due = nextDue(reminder, clock.zone, clock.now);
+  return `${dayName(due, clock)} ${clockTime(due, clock)}`;
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: SPACE.xs,
+  },
+  trouble: { paddingTop: 0 },
+});

@@ -1,0 +1,20 @@
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
+import { useLayout, usePalette } from '../theme/Display';
+
+/**
+ * Decoration: whatever it means is also in a text or a label.
+ * @param {{ name: import('../theme/iconNames').IconName, size?: number, color?: string, fixed?: boolean }} props
+ *   `fixed` keeps it from growing with the text size.
+ */
+export function Icon({ name, size = 24, color, fixed }) {
+  const palette = usePalette();
+  const { fontScale } = useLayout();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={fixed ? size : Math.round(size * Math.min(fontScale, 1.4))}
+      color={color ?? palette.text}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../theme/Display';
+import { layout } from '../theme/layout';
+import { MAX_WIDTH, RADIUS, SPACE } from '../theme/tokens';
+import { Text } from './Text';
+
+/**
+ * A panel over the foot of the screen. It is open for as long as it is rendered.
+ * @param {{ title: string, onClose: () => void, children: React.ReactNode }} props
+ */
+export function Sheet({ title, onClose, children }) {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel="Dismiss"
+          style={styles.foot}
+          contentContainerStyle={[
+            styles.sheet,
+            { backgroundColor: palette.ground, borderColor: palette.line },
+          ]}
+        >
+          <ScrollView
+            contentContainerStyle={[
+              styles.content,
+              layout.stack,
+              { paddingBottom: bottom + SPACE.l },
+            ]}
+          >
+            <Text variant="heading" level={2}>
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+        </Modal>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0 },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    maxHeight: '90%',
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+  },
+  content: { padding: SPACE.l },
+});

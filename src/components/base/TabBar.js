@@ -1,0 +1,73 @@
+/** @import { IconName } from '../theme/iconNames' */
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout, usePalette } from '../theme/Display';
+import { MAIN_TARGET, MAX_WIDTH, SPACE, TYPE } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** A generous width of one letter, as a share of the type size. */
+const LETTER_EM = 0.62;
+
+/**
+ * Grows with the text size, as far as its labels fit on one line.
+ * @param {{ tabs: { name: string, icon: IconName }[], active: string, onPick: (name: string) => void }} props
+ */
+export function TabBar({ tabs, active, onPick }) {
+  const palette = usePalette();
+  const { width, fontScale } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const letters = tabs.map(tab => tab.name).join('').length;
+  const maxScale = (width - tabs.length * SPACE.s) / (letters * LETTER_EM * TYPE.caption.size);
+  const frame = {
+    backgroundColor: palette.card,
+    borderTopColor: palette.line,
+    paddingBottom: bottom,
+  };
+  return (
+    <View role="navigation" style={[styles.bar, frame]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ name, icon }) => {
+          const selected = name === active;
+          const color = selected ? palette.tint : palette.muted;
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-label={name}
+              aria-selected={selected}
+              testID={`tab-${name.toLowerCase()}`}
+              onPress={() => onPick(name)}
+              style={[
+                styles.tab,
+                fontScale <= 1 && styles.even,
+                selected && { borderTopColor: color },
+              ]}
+            >
+              <Icon name={icon} color={color} />
+              <Text variant="caption" bold color={color} maxFontSizeMultiplier={maxScale}>
+                {name}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
+  tab: {
+    flexGrow: 1,
+    minHeight: MAIN_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 3,
+    borderTopColor: 'transparent',
+  },
+  even: { flexBasis: 0 },
+});

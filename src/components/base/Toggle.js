@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { usePalette } from '../theme/Display';
+import { layout } from '../theme/layout';
+import { Tappable } from './Tappable';
+
+/** The browser's way of taking the drawn switch out of focus and the accessibility tree. */
+const inert = { inert: true };
+
+/**
+ * A switch whose whole row is the target.
+ * @param {{ label: string, value: boolean, onChange: (value: boolean) => void, children?: React.ReactNode }} props
+ */
+export function Toggle({ label, value, onChange, children }) {
+  const palette = usePalette();
+  return (
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={[layout.cell, layout.row]}
+    >
+      {children && <View style={layout.fill}>{children}</View>}
+      <View aria-hidden {...inert} style={styles.drawn}>
+        <Switch value={value} color={palette.tint} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({ drawn: { pointerEvents: 'none' } });

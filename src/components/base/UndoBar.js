@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../theme/Display';
+import { layout } from '../theme/layout';
+import { SPACE } from '../theme/tokens';
+import { Button } from './Button';
+import { Text } from './Text';
+
+const UNDO_MS = 15_000;
+
+/**
+ * Remembers deletions until the rider has stopped for a while. Undo takes back the latest first.
+ * @template Item
+ * @param {string} message
+ * @param {(item: Item) => boolean} restore False when the item could not be put back.
+ */
+export function useUndo(message, restore) {
+  const [deleted, setDeleted] = useState(/** @type {Item[]} */ ([]));
+  useEffect(() => {
+    const timer = deleted.length ? setTimeout(() => setDeleted([]), UNDO_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [deleted]);
+
+  const undo = () => setDeleted(restore(deleted[0]) ? deleted.slice(1) : [...deleted]);
+  return {
+    remember: (/** @type {Item} */ item) => setDeleted(items => [item, ...items]),
+    bar: deleted.length > 0 && <UndoBar message={message} onUndo={undo} />,
+  };
+}
+
+/** @param {{ message: string, onUndo: () => void }} props */
+function UndoBar({ message, onUndo }) {
+  const palette = usePalette();
+  return (
+    <View style={[styles.bar, layout.rounded, layout.spread, { backgroundColor: palette.text }]}>
+      <Text role="alert" color={palette.ground} style={layout.shrink}>
+        {message}
+      </Text>
+      <Button label="Undo" onPress={onUndo} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { margin: SPACE.s, padding: SPACE.s, paddingLeft: SPACE.l },
+});

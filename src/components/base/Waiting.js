@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { usePalette } from '../theme/Display';
+import { layout } from '../theme/layout';
+import { SPACE } from '../theme/tokens';
+import { Text } from './Text';
+
+/** @param {{ label: string, children?: React.ReactNode }} props */
+export function Waiting({ label, children }) {
+  const palette = usePalette();
+  return (
+    <View style={[layout.rounded, styles.box, { backgroundColor: palette.card }]}>
+      <ActivityIndicator aria-label={label} size={32} color={palette.muted} />
+      <Text centred muted>
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.l,
+    padding: SPACE.l,
+  },
+});

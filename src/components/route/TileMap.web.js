@@ -1,0 +1,78 @@
+import { Map as MapLibre, Marker, setWorkerUrl } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import { useEffect, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { lineFeature } from '../../utils/route/geometry';
+import { RADIUS } from '../theme/tokens';
+import { LINE_ON_TILES, MAP_PADDING } from './mapContract';
+import { MapMarker } from './MapMarker';
+
+setWorkerUrl(workerUrl);
+
+/** @param {{ map: MapLibre, position: [number, number], order: number, children: React.ReactNode }} props */
+function Pin({ map, position: [lon, lat], order, children }) {
+  const [element] = useState(() => document.createElement('div'));
+  useEffect(() => {
+    element.ariaHidden = 'true';
+    element.style.zIndex = String(order);
+    const marker = new Marker({ element }).setLngLat([lon, lat]).addTo(map);
+    return () => {
+      marker.remove();
+    };
+  }, [element, map, lon, lat, order]);
+  return createPortal(children, element);
+}
+
+/**
+ * A MapLibre map that covers its parent once it has something to show.
+ * @param {import('./mapContract').MapProps & { drawn: boolean, onDrawn: (drawn: boolean) => void }} props
+ */
+export default function TileMap({ geometry, greyed, tiles, drawn, onDrawn }) {
+  const container = useRef(/** @type {HTMLDivElement | null} */ (null));
+  const [map, setMap] = useState(/** @type {MapLibre | null} */ (null));
+  const [first] = useState(geometry);
+
+  useEffect(() => {
+    const created = new MapLibre({
+      container: /** @type {HTMLDivElement} */ (container.current),
+      style: tiles.mapStyleUrl,
+      bounds: [first.sw, first.ne],
+      fitBoundsOptions: { padding: MAP_PADDING },
+      interactive: false,
+      attributionControl: { compact: false },
+    });
+    // Without a listener, MapLibre logs every tile that fails.
+    created.on('error', () => {});
+    created.on('load', () => {
+      created.addLayer({
+        id: 'route',
+        type: 'line',
+        source: { type: 'geojson', data: lineFeature(first) },
+        paint: { 'line-color': LINE_ON_TILES.color, 'line-width': LINE_ON_TILES.width },
+      });
+      setMap(created);
+      onDrawn(true);
+    });
+    return () => created.remove();
+  }, [first, tiles.mapStyleUrl, onDrawn]);
+
+  /** @type {React.CSSProperties} */
+  const style = {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS,
+    background: '#FFFFFF',
+    visibility: drawn ? 'visible' : 'hidden',
+  };
+  return (
+    <div ref={container} data-testid="route-map" style={style}>
+      {map &&
+        geometry.markers.map((marker, order) => (
+          <Pin key={marker.id} map={map} position={marker.position} order={order}>
+            <MapMarker marker={marker} greyed={greyed} />
+          </Pin>
+        ))}
+    </div>
+  );
+}

@@ -1,0 +1,40 @@
+/** @import { Units } from '../../utils/types' */
+import { createContext, useContext, useMemo } from 'react';
+import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
+import { paletteFor } from './palettes';
+import { MAX_WIDTH } from './tokens';
+
+const PaletteContext = createContext(paletteFor(false, true));
+const UnitsContext = createContext(/** @type {Units} */ ({ speedUnit: 'kmh', tempUnit: 'C' }));
+const LayoutContext = createContext({ width: MAX_WIDTH, fontScale: 1, cramped: false });
+
+export const usePalette = () => useContext(PaletteContext);
+export const useUnits = () => useContext(UnitsContext);
+
+/** `cramped` means the text is so large for the width that rows should stack. */
+export const useLayout = () => useContext(LayoutContext);
+
+/**
+ * How everything below is drawn: colours, units and room.
+ * @param {Units & { highContrast: boolean, children: React.ReactNode }} props
+ */
+export function Display({ speedUnit, tempUnit, highContrast, children }) {
+  const palette = paletteFor(useColorScheme() === 'dark', highContrast);
+  const units = useMemo(() => ({ speedUnit, tempUnit }), [speedUnit, tempUnit]);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = Math.min(windowWidth, MAX_WIDTH);
+  const layout = useMemo(
+    () => ({ width, fontScale, cramped: width / fontScale < 280 }),
+    [width, fontScale],
+  );
+  return (
+    <PaletteContext value={palette}>
+      <UnitsContext value={units}>
+        <LayoutContext value={layout}>
+          <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
+          {children}
+        </LayoutContext>
+      </UnitsContext>
+    </PaletteContext>
+  );
+}

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { RADIUS, SPACE, TARGET } from './tokens';
+
+/** Arrangements that many components share. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  stack: { gap: SPACE.m },
+  tight: { gap: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  column: { alignItems: 'flex-start', gap: SPACE.xs },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.s },
+  /** Two things at the ends of a line, or on two lines when they do not fit. */
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.m,
+    rowGap: SPACE.xs,
+  },
+  cell: { minHeight: TARGET, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  rounded: { borderRadius: RADIUS, overflow: 'hidden' },
+});

@@ -1,0 +1,55 @@
+import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { Tappable } from '../base/Tappable';
+import { Text } from '../base/Text';
+import { usePalette } from '../theme/Display';
+import { SPACE } from '../theme/tokens';
+
+const CC_BY = ['CC BY 4.0', 'https://creativecommons.org/licenses/by/4.0/'];
+
+const CREDITS = {
+  weather: [['Weather data by Open-Meteo.com', 'https://open-meteo.com/'], CC_BY],
+  'open-meteo': [['Places by GeoNames', 'https://www.geonames.org/']],
+  mapbox: [
+    ['© Mapbox', 'https://www.mapbox.com/about/maps/'],
+    ['© OpenStreetMap', 'https://www.openstreetmap.org/copyright'],
+  ],
+};
+
+/** A real anchor in the browser. @param {string} href */
+const linkTo = href =>
+  Platform.OS === 'web'
+    ? { href, hrefAttrs: { target: '_blank', rel: 'noreferrer' } }
+    : { onPress: () => Linking.openURL(href) };
+
+/**
+ * The credits that the sources' terms ask for, beside their data.
+ * @param {{ sources: (keyof typeof CREDITS | undefined | false)[] }} props
+ */
+export function Credit({ sources }) {
+  const palette = usePalette();
+  const links = [...new Set(sources)].flatMap(source => (source ? CREDITS[source] : []));
+  return (
+    <View>
+      {sources.includes('weather') && (
+        <Text variant="caption" muted>
+          Verdicts and road states are this app's estimates from the forecast. Use your own judgment
+          and follow local warnings.
+        </Text>
+      )}
+      <View style={styles.links}>
+        {links.map(([text, href]) => (
+          <Tappable key={href} role="link" {...linkTo(href)} style={styles.link}>
+            <Text variant="caption" color={palette.tint}>
+              {text}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.l },
+  link: { justifyContent: 'center', flexShrink: 1 },
+});

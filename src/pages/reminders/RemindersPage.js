@@ -1,0 +1,118 @@
+/** @import { Trouble } from '../../components/ReminderRow' */
+/** @import { Reminder } from '../../utils/types' */
+import { useState } from 'react';
+import { View } from 'react-native';
+import { scheduler } from '../../api/device/notifications';
+import { usePhoneClock } from '../../api/device/usePhoneClock';
+import { Button } from '../../components/base/Button';
+import { Group } from '../../components/base/Group';
+import { ErrorText, Hint, Notice } from '../../components/base/Notice';
+import { Page } from '../../components/base/Page';
+import { useUndo } from '../../components/base/UndoBar';
+import { ReminderRow } from '../../components/ReminderRow';
+import { layout } from '../../components/theme/layout';
+import { UnreadNotice } from '../../components/UnreadNotice';
+import { useAppDispatch, useAppSelector, useUnreadCount } from '../../redux/hooks';
+import { REMINDER } from '../../redux/persistence/records';
+import { reminderDeleted, saveReminder, selectReminders } from '../../redux/remindersSlice';
+import { syncRequested } from '../../redux/scheduleSlice';
+import { unreadSetAside } from '../../redux/storageSlice';
+
+/** @param {import('../navigation/routes').TabProps<'Reminders'>} props */
+export function RemindersPage({ navigation }) {
+  const dispatch = useAppDispatch();
+  const reminders = useAppSelector(selectReminders);
+  const { access, failedIds } = useAppSelector(state => state.schedule);
+  const unread = useUnreadCount(REMINDER);
+  const clock = usePhoneClock();
+  const [refusal, setRefusal] = useState(/** @type {string | null} */ (null));
+
+  /** @param {Reminder} reminder */
+  const save = reminder => {
+    const refused = dispatch(saveReminder(reminder));
+    setRefusal(refused);
+    return !refused;
+  };
+  const undo = useUndo('Reminder deleted', save);
+
+  /** @param {Reminder} reminder @returns {Trouble | null} */
+  function troubleWith({ id, enabled }) {
+    const { openSettings, openAlarmSettings } = scheduler;
+    if (enabled && access?.allowed === false) {
+      return openSettings
+        ? { text: 'Notifications blocked', fix: { label: 'Open settings', onPress: openSettings } }
+        : {
+            text: "Notifications blocked. Allow them in your browser's settings for this site.",
+            fix: null,
+          };
+    }
+    if (failedIds.includes(id)) {
+      const text = enabled ? "Couldn't schedule this reminder." : "Couldn't switch its alerts off.";
+      return { text, fix: { label: 'Try again', onPress: () => dispatch(syncRequested()) } };
+    }
+    if (enabled && access?.exact === false && openAlarmSettings) {
+      return {
+        text: 'May be late: exact alarms are off.',
+        fix: { label: 'Allow exact alarms', onPress: openAlarmSettings },
+      };
+    }
+    return null;
+  }
+
+  return (
+    <Page
+      title="Reminders"
+      footer={
+        <>
+          {!!refusal && (
+            <View style={layout.cell}>
+              <ErrorText>{refusal}</ErrorText>
+            </View>
+          )}
+          {undo.bar}
+        </>
+      }
+    >
+      <UnreadNotice
+        count={unread}
+        noun="reminder"
+        onSetAside={() => dispatch(unreadSetAside(REMINDER))}
+      />
+      {reminders.length === 0 ? (
+        <Notice
+          icon="bell-outline"
+          title="No reminders yet"
+          detail="Get a nudge to check the weather before you usually ride."
+        />
+      ) : (
+        <Group>
+          {reminders.map(reminder => (
+            <ReminderRow
+              key={reminder.id}
+              reminder={reminder}
+              clock={clock}
+              trouble={troubleWith(reminder)}
+              onEdit={() => navigation.navigate('ReminderForm', { id: reminder.id })}
+              onSwitch={enabled => save({ ...reminder, enabled })}
+              onDelete={() => {
+                dispatch(reminderDeleted(reminder.id));
+                undo.remember(reminder);
+                setRefusal(null);
+              }}
+            />
+          ))}
+        </Group>
+      )}
+      <Button
+        main
+        icon="plus"
+        label="Add reminder"
+        testID="add-reminder"
+        onPress={() => navigation.navigate('ReminderForm', {})}
+      />
+      {!scheduler.worksWhenClosed && (
+        <Hint>In a browser, reminders fire only while this page is open.</Hint>
+      )}
+    </Page>
+  );
+}

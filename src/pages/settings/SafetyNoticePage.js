@@ -1,0 +1,11 @@
+import { Page } from '../../components/base/Page';
+import { SafetyNotice } from '../../components/SafetyNotice';
+
+/** @param {import('../navigation/routes').StackProps<'SafetyNotice'>} props */
+export function SafetyNoticePage({ navigation }) {
+  return (
+    <Page title="Safety notice" onBack={navigation.goBack}>
+      <SafetyNotice />
+    </Page>
+  );
+}

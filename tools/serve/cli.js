@@ -1,0 +1,57 @@
+#!/usr/bin/env node
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import open from 'open';
+import { startStandIn } from '../standin/server.js';
+import { sampleWeather } from '../standin/weather.js';
+import { serveApp } from './appServer.js';
+import { settingsFromEnvironment } from './settings.js';
+
+/** Fixed, because a browser keeps what a rider saved per port. The demo's is its own. */
+const PORTS = { live: 8460, demo: 8461 };
+
+const USAGE = `Usage: motorcycle-weather-risk [--demo] [--port N] [--no-open]
+
+  --demo     labelled sample weather, with no network
+  --port N   default ${PORTS.live}, or ${PORTS.demo} with --demo; 0 takes any free port
+  --no-open  do not open a browser`;
+
+async function main() {
+  const { values } = parseArgs({
+    options: {
+      demo: { type: 'boolean' },
+      port: { type: 'string' },
+      'no-open': { type: 'boolean' },
+      help: { type: 'boolean', short: 'h' },
+    },
+  });
+  if (values.help) {
+    console.log(USAGE);
+    return;
+  }
+  const port = values.port?.trim() ?? String(values.demo ? PORTS.demo : PORTS.live);
+  if (!/^\d+$/.test(port) || Number(port) > 65535) {
+    throw new Error(`--port takes a number from 0 to 65535, not "${values.port}".`);
+  }
+
+  const standIn = values.demo ? await startStandIn({ weather: sampleWeather }) : null;
+  const settings = standIn
+    ? { ...standIn.settings, apiKey: '', mapStyleUrl: '' }
+    : settingsFromEnvironment();
+  const folder = fileURLToPath(new URL('../../dist/web', import.meta.url));
+  const { origin } = await serveApp(folder, settings, Number(port));
+  console.log(`Motorcycle Weather Risk (${standIn ? 'sample' : 'live'} weather): ${origin}/`);
+  if (!values['no-open']) {
+    await open(origin).catch(() => console.log('Open that address in a browser.'));
+  }
+}
+
+main().catch(error => {
+  /** @type {Record<string, string>} */
+  const hints = {
+    EADDRINUSE: `Port ${error.port} is in use. Stop what uses it, or pass --port N.`,
+    ENOENT: 'The app is not built. Run "npm run build:web" first.',
+  };
+  console.error(hints[error.code] ?? `${error.message}\n\n${USAGE}`);
+  process.exit(1);
+});

@@ -1,0 +1,100 @@
+import { createServer } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { listen } from '../serve/listen.js';
+import { geocode } from './mapbox.js';
+import { forecast, refusal, search } from './openMeteo.js';
+
+/**
+ * A string body is sent as it is, and any other as JSON.
+ * @typedef {{ status: number, body: unknown }} Answer
+ *
+ * @typedef {object} Scenario May be changed while the server runs.
+ * @property {() => number} now
+ * @property {import('./weather.js').Weather} weather Values that it leaves out are calm.
+ * @property {(url: URL) => number} delayMs
+ * @property {(answer: Answer, url: URL) => Answer | null} tamper Null drops the connection.
+ * @property {boolean} mayStorePlaces
+ */
+
+/** The provider runs one forecast request per address and lets four more wait. */
+const MOST_AT_ONCE = 5;
+
+const MAP_STYLE = {
+  version: 8,
+  sources: {},
+  layers: [{ id: 'land', type: 'background', paint: { 'background-color': '#EEEEE8' } }],
+};
+
+/** @type {Record<string, ((query: URLSearchParams, scenario: Scenario) => Answer) | undefined>} */
+const ENDPOINTS = {
+  '/v1/forecast': forecast,
+  '/v1/search': search,
+  '/search/geocode/v6/forward': geocode,
+  '/search/geocode/v6/reverse': geocode,
+  '/map-style': () => ({ status: 200, body: MAP_STYLE }),
+};
+
+/** A stand-in for Open-Meteo, Mapbox search and a map style. @param {Partial<Scenario>} [options] */
+export async function startStandIn(options) {
+  /** @type {Scenario} */
+  const scenario = {
+    now: () => Date.now(),
+    weather: () => ({}),
+    delayMs: () => 0,
+    tamper: answer => answer,
+    mayStorePlaces: true,
+    ...options,
+  };
+  /** @type {URL[]} */
+  const requests = [];
+  let queue = Promise.resolve();
+  let queued = 0;
+
+  /** @param {URL} url @param {AbortSignal} signal @returns {Promise<Answer>} */
+  async function answer(url, signal) {
+    const wait = async () => {
+      const delay = scenario.delayMs(url);
+      await (delay > 0 && sleep(delay, null, { signal }).catch(() => {}));
+    };
+    if (url.pathname !== '/v1/forecast') {
+      await wait();
+    } else if (queued >= MOST_AT_ONCE) {
+      return refusal(429, 'Too many concurrent requests');
+    } else {
+      queued++;
+      await (queue = queue.then(wait));
+      queued--;
+    }
+    return ENDPOINTS[url.pathname]?.(url.searchParams, scenario) ?? refusal(404, 'Not Found');
+  }
+
+  const server = createServer(async (request, response) => {
+    const url = new URL(`http://127.0.0.1${request.url}`);
+    const gone = new AbortController();
+    response.on('close', () => gone.abort());
+    requests.push(url);
+    const sent = scenario.tamper(await answer(url, gone.signal), url);
+    if (!sent) {
+      response.destroy();
+      return;
+    }
+    response.writeHead(sent.status, {
+      'access-control-allow-origin': '*',
+      'content-type': 'application/json; charset=utf-8',
+    });
+    response.end(typeof sent.body === 'string' ? sent.body : JSON.stringify(sent.body));
+  });
+
+  const { origin, close } = await listen(server, 0);
+  return {
+    origin,
+    scenario,
+    requests,
+    close,
+    settings: {
+      forecastUrl: `${origin}/v1/forecast`,
+      searchUrl: `${origin}/v1/search`,
+      mapStyleUrl: `${origin}/map-style`,
+    },
+  };
+}

@@ -1,0 +1,11 @@
+// Packages that ship no types.
+declare module 'react-native-web' {
+  export * from 'react-native';
+}
+declare module 'subset-font' {
+  export default function subsetFont(
+    font: Buffer,
+    text: string,
+    options: { targetFormat: 'woff2' },
+  ): Promise<Buffer>;
+}
