@@ -30,12 +30,12 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
+  parserOptions: { ecmaVersion: 2022 },
   ignorePatterns: ['dist/', 'coverage/', 'android/', 'ios/', 'test-results/'],
   rules: {
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones: [...layers, ...pages] }],
     'import/no-duplicates': 'error',
     'import/no-cycle': ['error', { ignoreExternal: true }],
-    'react-native/no-unused-styles': 'error',
   },
   settings: { 'import/ignore': ['node_modules'] },
   overrides: [

@@ -22,7 +22,9 @@ const afterPaint = () =>
 function Start({ onRestart }) {
   const { showBoundary } = useErrorBoundary();
   const [launch, setLaunch] = useState(/** @type {Launch | null} */ (null));
-  const [loaded, setLoaded] = useState(/** @type {{ Shell: React.ComponentType<ShellProps> } | null} */ (null));
+  const [loaded, setLoaded] = useState(
+    /** @type {{ Shell: React.ComponentType<ShellProps> } | null} */ (null),
+  );
   const [windChill, setWindChill] = useState(false);
 
   useEffect(() => {

@@ -8,5 +8,8 @@ module.exports = {
       { include: ['MWR_FORECAST_URL', 'MWR_SEARCH_URL', 'MWR_API_KEY', 'MWR_MAPBOX_TOKEN'] },
     ],
   ],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

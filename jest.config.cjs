@@ -17,5 +17,7 @@ module.exports = {
   testMatch: ['**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js'],
+  moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
   testTimeout: 60000,
 };

@@ -19,6 +19,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'text-100', use: { launchOptions: launchOptions(1) } },
-    { name: 'text-200', use: { launchOptions: launchOptions(2) }, testMatch: ['readable.spec.js', 'largeText.spec.js'] },
+    {
+      name: 'text-200',
+      use: { launchOptions: launchOptions(2) },
+      testMatch: ['readable.spec.js', 'largeText.spec.js'],
+    },
   ],
 });

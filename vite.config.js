@@ -30,5 +30,10 @@ export default defineConfig({
     { name: 'settings', transformIndexHtml: html => withSettings(html, settingsFromEnvironment()) },
   ],
   worker: { format: 'es' },
-  build: { outDir: here('dist/web'), emptyOutDir: true, chunkSizeWarningLimit: 1200, rolldownOptions: { checks: { moduleLevelDirective: false } } },
+  build: {
+    outDir: here('dist/web'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
+  },
 });

@@ -7,7 +7,11 @@ import { TOURS } from './support/tours.js';
 async function photograph(page, path) {
   const viewport = page.viewportSize();
   const hidden = await page.evaluate(() =>
-    Math.max(...[...document.querySelectorAll('[role=main] > *')].map(e => e.scrollHeight - e.clientHeight)),
+    Math.max(
+      ...[...document.querySelectorAll('[role=main] > *')].map(
+        e => e.scrollHeight - e.clientHeight,
+      ),
+    ),
   );
   await page.setViewportSize({ ...viewport, height: viewport.height + hidden });
   await page.screenshot({ path });
@@ -31,13 +35,21 @@ for (const [width, height, locale] of [
             expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
             // The last stop of the settings tour has high contrast switched off.
             const rules = { 'color-contrast-enhanced': { enabled: name !== 'storage-trouble' } };
-            const { violations } = await page.evaluate(
-              options => window.axe.run(options),
-              { rules, resultTypes: ['violations'] },
-            );
-            expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`), name).toEqual([]);
+            const { violations } = await page.evaluate(options => window.axe.run(options), {
+              rules,
+              resultTypes: ['violations'],
+            });
+            expect
+              .soft(
+                violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+                name,
+              )
+              .toEqual([]);
             if (process.env.SCREENSHOTS) {
-              await photograph(page, `${process.env.SCREENSHOTS}/${project.name}-${width}-${colorScheme}-${name}.png`);
+              await photograph(
+                page,
+                `${process.env.SCREENSHOTS}/${project.name}-${width}-${colorScheme}-${name}.png`,
+              );
             }
           });
         });

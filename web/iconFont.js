@@ -2,10 +2,8 @@ import { readFile } from 'node:fs/promises';
 import subsetFont from 'subset-font';
 import { ICON_NAMES } from '../src/components/theme/iconNames.js';
 
-const PACKAGE = new URL(
-  '../node_modules/@react-native-vector-icons/material-design-icons/',
-  import.meta.url,
-);
+const NAME = '@react-native-vector-icons/material-design-icons';
+const PACKAGE = new URL(`../node_modules/${NAME}/`, import.meta.url);
 const GLYPHS = 'glyphmaps/MaterialDesignIcons.json';
 
 async function usedGlyphs() {
@@ -20,6 +18,10 @@ async function usedGlyphs() {
 export const iconFont = () => ({
   name: 'icon-font',
   enforce: 'pre',
+  // Paper asks for the package root, which would bring the whole font file along.
+  resolveId(source, importer) {
+    return source === NAME ? this.resolve(`${NAME}/static`, importer) : null;
+  },
   load: async id => (id.endsWith(GLYPHS) ? JSON.stringify(await usedGlyphs()) : null),
   async transformIndexHtml() {
     const font = await subsetFont(

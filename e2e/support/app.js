@@ -27,7 +27,8 @@ function drive(page, standIn, origin) {
     standIn,
     origin,
     text: text => page.getByText(text).filter({ visible: true }).first(),
-    weather: values => (standIn.scenario.weather = typeof values === 'function' ? values : () => values),
+    weather: values =>
+      (standIn.scenario.weather = typeof values === 'function' ? values : () => values),
     forecastRequests: () => standIn.requests.filter(url => url.pathname === '/v1/forecast'),
     cutNetwork: () => (standIn.scenario.tamper = () => null),
     mendNetwork: () => (standIn.scenario.tamper = answer => answer),
@@ -115,7 +116,7 @@ function drive(page, standIn, origin) {
 }
 
 export const test = base.extend({
-  app: async ({ page, context }, use) => {
+  app: async ({ page, context }, provide) => {
     const standIn = await startStandIn();
     const server = await serveApp(DIST, standIn.settings, 0);
     const errors = [];
@@ -125,7 +126,7 @@ export const test = base.extend({
       url => url.hostname !== '127.0.0.1',
       route => route.fulfill({ body: '' }),
     );
-    await use(drive(page, standIn, server.origin));
+    await provide(drive(page, standIn, server.origin));
     await page.close();
     await Promise.all([server.close(), standIn.close()]);
     expect(errors).toEqual([]);

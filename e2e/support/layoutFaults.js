@@ -24,7 +24,8 @@ export function layoutFaults() {
           break;
         }
         const edge = around.getBoundingClientRect();
-        const sideways = display !== 'contents' && (box.left < edge.left - 1 || box.right > edge.right + 1);
+        const sideways =
+          display !== 'contents' && (box.left < edge.left - 1 || box.right > edge.right + 1);
         if (sideways || (overflowY === 'hidden' && box.bottom > edge.bottom + 2)) {
           faults.push(`clipped: ${word[0]}`);
         }
@@ -35,10 +36,14 @@ export function layoutFaults() {
     }
   }
 
-  const roles = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'].map(role => `[role=${role}]`);
+  const roles = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'].map(
+    role => `[role=${role}]`,
+  );
   for (const target of document.querySelectorAll(`${roles}, input`)) {
     const { width, height } = target.getBoundingClientRect();
-    const least = /accept-disclaimer|analyse|add-reminder|save-reminder/.test(target.dataset.testid) ? 56 : 48;
+    const least = /accept-disclaimer|analyse|add-reminder|save-reminder/.test(target.dataset.testid)
+      ? 56
+      : 48;
     if (shown(target) && !target.closest('[inert]') && Math.min(width, height) < least - 0.5) {
       faults.push(`small: ${target.ariaLabel ?? target.textContent}`);
     }

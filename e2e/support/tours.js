@@ -4,7 +4,12 @@ import { expect, fakeNotifications, HOUR, milan } from './app.js';
 /** Walks through every screen and state, calling `look(name)` at each. */
 export const TOURS = {
   async now({ app, page }, look) {
-    await app.visit({ weather: at => ({ ...sampleWeather(at), ...(at.time === milan('19:00') && { wind_gusts_10m: 65 }) }) });
+    await app.visit({
+      weather: at => ({
+        ...sampleWeather(at),
+        ...(at.time === milan('19:00') && { wind_gusts_10m: 65 }),
+      }),
+    });
     await expect(app.id('accept-disclaimer')).toBeVisible();
     await look('notice');
     await app.id('accept-disclaimer').click();
@@ -25,7 +30,9 @@ export const TOURS = {
   },
 
   async trouble({ app, page, context }, look) {
-    await app.start({ weather: { temperature_2m: 4, wind_speed_10m: 26, wind_gusts_10m: null, is_day: 0 } });
+    await app.start({
+      weather: { temperature_2m: 4, wind_speed_10m: 26, wind_gusts_10m: null, is_day: 0 },
+    });
     await app.expectVerdict('CAUTION');
     await look('now-caution');
     await app.id('decision').click();

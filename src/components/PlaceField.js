@@ -4,6 +4,7 @@ import { Group } from './base/Group';
 import { ListRow } from './base/ListRow';
 import { TextField } from './base/TextField';
 import { Text } from './base/Text';
+import { useLayout } from './theme/Display';
 import { layout } from './theme/layout';
 import { Credit } from './weather/Credit';
 
@@ -14,11 +15,14 @@ const whereabouts = ({ name, label }) =>
 /**
  * A text field with its suggestions.
  * @param {React.ComponentProps<typeof TextField> & {
- *   search: PlaceSearch, onPick: (place: Place) => void, onPickHere?: (() => void) | false,
+ *   search: PlaceSearch, picked?: Place | false | null, onPick: (place: Place) => void, onPickHere?: (() => void) | false,
  * }} props
  */
-export function PlaceField({ search, onPick, onPickHere, ...field }) {
-  const { places, message, source, submit } = search;
+export function PlaceField({ search, picked, onPick, onPickHere, ...field }) {
+  const { places, source, submit } = search;
+  // A picked place's full name goes on two lines where the field would cut it short.
+  const { cramped } = useLayout();
+  const message = picked && cramped ? whereabouts(picked) : search.message;
   return (
     <View style={layout.tight}>
       <TextField
@@ -29,6 +33,7 @@ export function PlaceField({ search, onPick, onPickHere, ...field }) {
         selectTextOnFocus
         onSubmitEditing={submit}
         {...field}
+        value={picked && !cramped ? picked.label : field.value}
       />
       {!!message && (
         <Text variant="small" muted aria-live="polite">

@@ -1,5 +1,7 @@
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 import { createAction, createSlice } from '@reduxjs/toolkit';
+import { SETTING } from './persistence/records';
+import { settingsChosen } from './settingsSlice';
 
 /** What went wrong with reading and writing. Never stored. */
 export const storageSlice = createSlice({
@@ -14,6 +16,13 @@ export const storageSlice = createSlice({
       state.unread = state.unread.filter(key => !key.startsWith(action.payload));
     },
   },
+  extraReducers: builder =>
+    builder.addCase(settingsChosen, (state, action) => {
+      const replaced = Object.keys(action.payload).map(name => SETTING + name);
+      if (replaced.some(key => state.unread.includes(key))) {
+        state.unread = state.unread.filter(key => !replaced.includes(key));
+      }
+    }),
 });
 
 export const { saveFinished, unreadSetAside } = storageSlice.actions;

@@ -87,6 +87,7 @@
  * @property {Status | null} status Null when wind and temperature are both missing.
  * @property {Reason[]} reasons Worst first.
  * @property {Road['state']} road
+ * @property {number} badness 0 for GO; higher for a worse status, then for more that is wrong.
  */
 
 /**

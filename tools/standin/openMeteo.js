@@ -35,7 +35,7 @@ function offsetOf(timeZone, now) {
   return (sign === '-' ? -60_000 : 60_000) * (Number(hours) * 60 + Number(minutes));
 }
 
-/** @param {URLSearchParams} query @param {Scenario} scenario @returns {Answer} */
+/** @param {URLSearchParams} query @param {Pick<Scenario, 'now' | 'weather'>} scenario @returns {Answer} */
 export function forecast(query, scenario) {
   /** @param {string} name */
   const numbers = name => query.get(name)?.split(',').map(parseFloat) ?? [];

@@ -51,7 +51,7 @@ export async function startStandIn(options) {
   let queued = 0;
 
   /** @param {URL} url @param {AbortSignal} signal @returns {Promise<Answer>} */
-  async function answer(url, signal) {
+  async function respond(url, signal) {
     const wait = async () => {
       const delay = scenario.delayMs(url);
       await (delay > 0 && sleep(delay, null, { signal }).catch(() => {}));
@@ -73,7 +73,7 @@ export async function startStandIn(options) {
     const gone = new AbortController();
     response.on('close', () => gone.abort());
     requests.push(url);
-    const sent = scenario.tamper(await answer(url, gone.signal), url);
+    const sent = scenario.tamper(await respond(url, gone.signal), url);
     if (!sent) {
       response.destroy();
       return;

@@ -47,7 +47,7 @@ export function Choice({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   chip: {
     justifyContent: 'center',
-    minWidth: 68,
+    minWidth: 64,
     maxWidth: '100%',
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.xs,

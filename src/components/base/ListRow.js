@@ -33,14 +33,14 @@ export function ListRow({ title, detail, icon, trailing = 'chevron-right', ...re
   );
 }
 
-/** A name and its value. @param {{ name: string, value: string, testID?: string }} props */
-export function FactRow({ name, value, testID }) {
+/** A name and its value. @param {{ name: string, value: string }} props */
+export function FactRow({ name, value }) {
   return (
     <View accessible style={[layout.cell, layout.spread]}>
       <Text muted style={layout.shrink}>
         {name}
       </Text>
-      <Text bold testID={testID} style={layout.shrink}>
+      <Text bold style={layout.shrink}>
         {value}
       </Text>
     </View>

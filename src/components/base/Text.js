@@ -1,6 +1,16 @@
-import { StyleSheet, Text as NativeText } from 'react-native';
-import { usePalette } from '../theme/Display';
+import { Children } from 'react';
+import { Platform, StyleSheet, Text as NativeText } from 'react-native';
+import { useLayout, usePalette } from '../theme/Display';
 import { TYPE } from '../theme/tokens';
+
+/** In a page, keeps two blocks from reading as one word to assistive tools. It takes no room. */
+const GAP = Platform.OS === 'web' ? ' ' : null;
+
+/** Large text wraps often, and must not part a number from its unit. @param {React.ReactNode} child */
+const unbroken = child =>
+  typeof child === 'string'
+    ? child.replace(/(\d) (?=(AM|PM|mph|km|mm|mi|min|in|ft|yd|m|h)\b)/g, '$1\u00a0')
+    : child;
 
 /** @param {keyof typeof TYPE} variant */
 const sized = variant => ({
@@ -14,21 +24,37 @@ const sized = variant => ({
  *   level?: 1 | 2,
  * }} props `level` makes it a heading.
  */
-export function Text({ variant = 'body', bold, muted, centred, color, level, style, ...rest }) {
+export function Text({
+  variant = 'body',
+  bold,
+  muted,
+  centred,
+  color,
+  level,
+  style,
+  children,
+  ...rest
+}) {
   const palette = usePalette();
+  const { fontScale } = useLayout();
   return (
-    <NativeText
-      maxFontSizeMultiplier={TYPE[variant].maxScale}
-      {...(level && { role: 'heading', 'aria-level': level })}
-      {...rest}
-      style={[
-        variants[variant],
-        bold && styles.bold,
-        centred && styles.centred,
-        { color: color ?? (muted ? palette.muted : palette.text) },
-        style,
-      ]}
-    />
+    <>
+      <NativeText
+        maxFontSizeMultiplier={TYPE[variant].maxScale}
+        {...(level && { role: 'heading', 'aria-level': level })}
+        {...rest}
+        style={[
+          variants[variant],
+          bold && styles.bold,
+          centred && styles.centred,
+          { color: color ?? (muted ? palette.muted : palette.text) },
+          style,
+        ]}
+      >
+        {fontScale > 1 ? Children.map(children, unbroken) : children}
+      </NativeText>
+      {GAP}
+    </>
   );
 }
 

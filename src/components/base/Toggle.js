@@ -23,7 +23,11 @@ export function Toggle({ label, value, onChange, children }) {
     >
       {children && <View style={layout.fill}>{children}</View>}
       <View aria-hidden {...inert} style={styles.drawn}>
-        <Switch value={value} color={palette.tint} />
+        <Switch
+          value={value}
+          color={palette.tint}
+          trackColor={{ true: palette.outline, false: palette.line }}
+        />
       </View>
     </Tappable>
   );

@@ -1,29 +1,42 @@
+/** @import { Marker } from '../../utils/route/geometry' */
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/Display';
 import { paintFor } from '../theme/palettes';
 import { StatusIcon } from '../verdict/StatusIcon';
 
-/** @param {import('../../utils/route/geometry').Marker} marker */
-export const markerSize = marker => (marker.name === null ? 22 : 32);
+/** The rider's own places are larger, and an uneventful point is least in the way. @param {Marker} marker */
+export const markerSize = ({ name, status }) => (name !== null ? 28 : status === 'GO' ? 16 : 22);
 
-/** @param {{ marker: import('../../utils/route/geometry').Marker, greyed: boolean }} props */
+/** Round for GO, a diamond for CAUTION, square for RISKY. @param {{ marker: Marker, greyed: boolean }} props */
 export function MapMarker({ marker, greyed }) {
   const palette = usePalette();
-  const paint = paintFor(palette, marker.status, greyed);
+  const { status } = marker;
+  const paint = paintFor(palette, status, greyed);
   const size = markerSize(marker);
-  const look = {
-    width: size,
-    height: size,
+  const shape = {
     backgroundColor: paint.fill,
     borderColor: palette.card,
+    borderRadius: status === 'CAUTION' || status === 'RISKY' ? 3 : size,
   };
   return (
-    <View testID="map-marker" style={[styles.marker, look]}>
-      <StatusIcon status={marker.status} size={size - 8} color={paint.on} fixed />
+    <View testID="map-marker" style={[styles.marker, { width: size, height: size }]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.shape,
+          shape,
+          status === 'CAUTION' && styles.diamond,
+        ]}
+      />
+      <View>
+        <StatusIcon status={status} size={size * 0.68} color={paint.on} fixed />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  marker: { alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: 7 },
+  marker: { alignItems: 'center', justifyContent: 'center' },
+  shape: { borderWidth: 1 },
+  diamond: { transform: [{ rotate: '45deg' }] },
 });

@@ -7,6 +7,7 @@ import { useUnits } from '../theme/Display';
 import { layout } from '../theme/layout';
 import { ReasonList } from '../verdict/ReasonList';
 import { StatusBadge } from '../verdict/StatusBadge';
+import { Figures } from '../weather/Figures';
 
 /** @param {{ point: RidePoint, arrival: string, greyed: boolean }} props */
 export function RoutePointRow({ point: { place, assessment }, arrival, greyed }) {
@@ -34,11 +35,7 @@ export function RoutePointRow({ point: { place, assessment }, arrival, greyed })
         <StatusBadge status={assessment?.status} greyed={greyed} />
       </View>
       {assessment && <ReasonList reasons={assessment.reasons} />}
-      {figures && (
-        <Text variant="small" muted>
-          {figures.join(' · ')}
-        </Text>
-      )}
+      {figures && <Figures items={figures} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ export const ICON_NAMES = /** @type {const} */ ([
   'bell-outline',
   'bookmark-outline',
   'check',
-  'check-circle',
+  'check-bold',
   'chevron-down',
   'chevron-left',
   'chevron-right',

@@ -7,8 +7,8 @@ import { paintFor } from '../theme/palettes';
 import { RADIUS, SPACE, VERDICT_SIZE } from '../theme/tokens';
 import { StatusIcon } from './StatusIcon';
 
-/** A generous width of "CAUTION", the longest word, as a multiple of the type size. */
-const WORD_EM = 5.2;
+/** A generous width of one capital, as a share of the type size. */
+const CAPITAL_EM = 0.74;
 
 /**
  * The verdict, larger than anything else on its screen.
@@ -23,8 +23,9 @@ const WORD_EM = 5.2;
 export function DecisionBox({ status, reason, notes = [], greyed, onPress, testID }) {
   const paint = paintFor(usePalette(), status, greyed);
   const { width, fontScale, cramped } = useLayout();
-  const size = Math.min(VERDICT_SIZE * fontScale, (width - 4 * SPACE.l) / WORD_EM);
   const word = status ?? 'Data unavailable';
+  const fitting = (width - 4 * SPACE.l) / (word.length * CAPITAL_EM);
+  const size = Math.min(VERDICT_SIZE * Math.min(fontScale, 1.2), fitting);
   const Box = onPress ? Tappable : View;
   return (
     <Box

@@ -1,13 +1,13 @@
 import { Icon } from '../base/Icon';
 
 const SHAPES = /** @type {const} */ ({
-  GO: 'check-circle',
+  GO: 'check-bold',
   CAUTION: 'alert',
   RISKY: 'close-octagon',
 });
 
 /**
- * A circle, a triangle or an octagon, so that no verdict depends on colour.
+ * A tick, a triangle or an octagon, so that no verdict depends on colour.
  * @param {Omit<React.ComponentProps<typeof Icon>, 'name'> & {
  *   status: import('../../utils/types').Status | null | undefined,
  * }} props

@@ -30,7 +30,8 @@ export function VerdictStrip({ label, cells, clock, greyed, selected, onPick, ce
   const palette = usePalette();
   const { fontScale } = useLayout();
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
-  const width = 20 + 40 * Math.min(Math.max(fontScale, 1), TYPE.caption.maxScale);
+  const width =
+    12 + (clock.hour12 ? 48 : 40) * Math.min(Math.max(fontScale, 1), TYPE.caption.maxScale);
   const index = cells.findIndex(cell => cell.time === selected);
 
   useEffect(() => {
@@ -72,7 +73,6 @@ const Cell = memo(
     isDay,
     day,
     hour,
-    spoken,
     startsDay,
     greyed,
     selected,
@@ -86,7 +86,7 @@ const Cell = memo(
     const color = selected ? palette.ground : palette.text;
     const backgroundColor = selected ? palette.tint : night ? palette.control : undefined;
     const said = [
-      spoken,
+      `${day} ${hour}`,
       statusWord(status),
       night && 'dark',
       greyed && 'not current',

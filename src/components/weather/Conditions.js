@@ -1,13 +1,14 @@
 /** @import { Assessment, BikeType } from '../../utils/types' */
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { conditions } from '../../utils/format/conditions';
 import { furtherReasons } from '../../utils/format/reasons';
 import { compass } from '../../utils/format/units';
 import { WIND_LIMITS } from '../../utils/risk/thresholds';
 import { Group, Section } from '../base/Group';
-import { FactRow } from '../base/ListRow';
-import { useUnits } from '../theme/Display';
+import { Text } from '../base/Text';
+import { useLayout, useUnits } from '../theme/Display';
 import { layout } from '../theme/layout';
+import { SPACE } from '../theme/tokens';
 import { ReasonList } from '../verdict/ReasonList';
 import { WindGauge } from './WindGauge';
 
@@ -31,6 +32,15 @@ export function FurtherReasons({ assessment }) {
  */
 export function Conditions({ assessment, bike, greyed, roadTestID }) {
   const told = conditions(assessment, useUnits());
+  const { cramped } = useLayout();
+  const facts = [
+    ['Road', told.road],
+    ['Rain', told.rain],
+    ['Rain chance', told.rainChance],
+    ['Temperature', told.temperature],
+    ['Visibility', told.visibility],
+    ['Humidity', told.humidity],
+  ];
   const { windKmh, gustKmh, windFromDeg } = assessment.hour;
   const wind = windFromDeg === null || !windKmh ? 'Wind' : `Wind, ${compass(windFromDeg)}`;
   return (
@@ -38,13 +48,25 @@ export function Conditions({ assessment, bike, greyed, roadTestID }) {
       <Group>
         <WindGauge name={wind} kmh={windKmh} limit={WIND_LIMITS[bike].wind} greyed={greyed} />
         <WindGauge name="Gust" kmh={gustKmh} limit={WIND_LIMITS[bike].gust} greyed={greyed} />
-        <FactRow name="Road" value={told.road} testID={roadTestID} />
-        <FactRow name="Temperature" value={told.temperature} />
-        <FactRow name="Rain" value={told.rain} />
-        <FactRow name="Chance of rain" value={told.rainChance} />
-        <FactRow name="Visibility" value={told.visibility} />
-        <FactRow name="Humidity" value={told.humidity} />
+        <View style={styles.grid}>
+          {facts.map(([name, value]) => (
+            <View key={name} accessible style={[styles.fact, !cramped && styles.third]}>
+              <Text variant="small" muted>
+                {name}
+              </Text>
+              <Text bold testID={name === 'Road' ? roadTestID : undefined}>
+                {value}
+              </Text>
+            </View>
+          ))}
+        </View>
       </Group>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m, padding: SPACE.l },
+  fact: { width: '100%' },
+  third: { width: 'auto', flexBasis: '30%', flexGrow: 1, minWidth: 96 },
+});

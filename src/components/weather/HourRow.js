@@ -8,12 +8,13 @@ import { Text } from '../base/Text';
 import { useUnits } from '../theme/Display';
 import { layout } from '../theme/layout';
 import { StatusBadge } from '../verdict/StatusBadge';
+import { Figures } from './Figures';
 
 /** @param {{ time: string, assessment: Assessment | null, greyed: boolean, onPress: () => void }} props */
 export function HourRow({ time, assessment, greyed, onPress }) {
   const units = useUnits();
   const told = assessment && conditions(assessment, units);
-  const figures = told && `Wind ${told.wind} · gust ${told.gust} · rain ${told.rain}`;
+  const figures = told && [`Wind ${told.wind}`, `gust ${told.gust}`, `rain ${told.rain}`];
   const reason = assessment && assessment.status !== 'GO' && headline(assessment, units);
   return (
     <Tappable
@@ -21,9 +22,9 @@ export function HourRow({ time, assessment, greyed, onPress }) {
       aria-label={sentences([
         time,
         statusWord(assessment?.status),
-        greyed && 'Not current',
         reason,
-        figures,
+        figures?.join(', '),
+        greyed && 'Not current',
       ])}
       onPress={onPress}
       style={[layout.cell, layout.tight]}
@@ -33,11 +34,7 @@ export function HourRow({ time, assessment, greyed, onPress }) {
         <StatusBadge status={assessment?.status} greyed={greyed} />
       </View>
       {!!reason && <Text>{reason}</Text>}
-      {!!figures && (
-        <Text variant="small" muted>
-          {figures}
-        </Text>
-      )}
+      {figures && <Figures items={figures} />}
     </Tappable>
   );
 }

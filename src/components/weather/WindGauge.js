@@ -37,8 +37,7 @@ export function WindGauge({ name, kmh, limit, greyed }) {
         ))}
       </View>
       <Text variant="caption" muted>
-        Take care from {speedNumber(limit.caution, units, 1)}, too strong from{' '}
-        {speed(limit.risky, units, 1)}
+        {`Take care from ${speedNumber(limit.caution, units, 1)}, too strong from ${speed(limit.risky, units, 1)}`}
       </Text>
     </View>
   );

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { environment } from '../../api/device/environment';
 import { scheduler } from '../../api/device/notifications';
@@ -22,8 +23,10 @@ import { RideHomePage } from '../settings/RideHomePage';
 import { SafetyNoticePage } from '../settings/SafetyNoticePage';
 import { Tabs } from './Tabs';
 
-// In the browser, this is what takes a hidden tab out of focus and layout.
-enableScreens();
+if (Platform.OS === 'web') {
+  // On by default on phones. It takes a hidden tab out of focus and layout.
+  enableScreens();
+}
 
 const Stack = /** @type {typeof createNativeStackNavigator<StackRoutes>} */ (
   createNativeStackNavigator

@@ -28,7 +28,7 @@ export function NowHeader({ name, own, busy, onPickPlace, onRefresh, children })
             onPress={onPickPlace}
             style={[layout.row, layout.tight]}
           >
-            {!cramped && <Icon name={own ? 'crosshairs-gps' : 'map-marker-outline'} size={20} />}
+            {!cramped && <Icon name={own ? 'crosshairs-gps' : 'map-marker-outline'} size={22} />}
             <Text variant="heading" style={layout.shrink}>
               {name}
             </Text>

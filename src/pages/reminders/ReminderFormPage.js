@@ -28,7 +28,9 @@ export function ReminderFormPage({ navigation, route }) {
   const existing = useAppSelector(state => route.params.id && state.reminders.entities[id]) || null;
   const hour12 = uses12HourClock();
   const [saved, setSaved] = useState(false);
-  const [leave, setLeave] = useState(/** @type {import('@react-navigation/native').NavigationAction | null} */ (null));
+  const [leave, setLeave] = useState(
+    /** @type {import('@react-navigation/native').NavigationAction | null} */ (null),
+  );
 
   const form = useFormik({
     initialValues: toForm(existing ?? NEW_REMINDER, hour12),
@@ -47,9 +49,7 @@ export function ReminderFormPage({ navigation, route }) {
   });
   const { values, errors, setFieldValue } = form;
 
-  usePreventRemove(form.dirty && !saved, ({ data }) =>
-    setLeave(data.action),
-  );
+  usePreventRemove(form.dirty && !saved, ({ data }) => setLeave(data.action));
   useEffect(() => {
     if (saved) {
       navigation.goBack();

@@ -52,6 +52,7 @@ function WaypointField({ draft, field: { key, text, value }, index }) {
       value={text}
       onChangeText={typed => draft.type(key, typed)}
       search={search}
+      picked={value !== 'here' && value}
       onPick={pick}
       trailing={trailing}
     />

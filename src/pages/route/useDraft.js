@@ -1,6 +1,6 @@
 /** @import { Itinerary, Waypoint } from '../../utils/types' */
 import { useState } from 'react';
-import { HERE, MAX_STOPS, waypointsOf } from '../../utils/route/itinerary';
+import { MAX_STOPS, waypointName, waypointsOf } from '../../utils/route/itinerary';
 
 /**
  * The first field is the start and the last the destination. `value` is null until a place is picked.
@@ -10,7 +10,7 @@ import { HERE, MAX_STOPS, waypointsOf } from '../../utils/route/itinerary';
 let lastKey = 0;
 
 /** @param {Waypoint | null} value */
-const holding = value => ({ text: value === 'here' ? HERE : (value?.label ?? ''), value });
+const holding = value => ({ text: value ? waypointName(value) : '', value });
 
 /** @param {Waypoint | null} value @returns {Field} */
 const newField = value => ({ key: ++lastKey, ...holding(value) });

@@ -8,7 +8,7 @@ import { useLayout } from '../../components/theme/Display';
 import { layout } from '../../components/theme/layout';
 import { useAppDispatch, useSetting } from '../../redux/hooks';
 import { settingsChosen } from '../../redux/settingsSlice';
-import { wallTime } from '../../utils/format/time';
+import { shortWallTime } from '../../utils/format/time';
 import { HOUR } from '../../utils/time/durations';
 
 /** From noon, so that the likely hours come first. */
@@ -33,7 +33,7 @@ export function RideHomePage({ navigation }) {
         {HOURS.map(hour => (
           <Chip
             key={hour}
-            text={wallTime(hour * HOUR, hour12).replace(':00 ', ' ')}
+            text={shortWallTime(hour * HOUR, hour12)}
             checked={hour === chosen}
             onPress={() => choose(hour)}
             style={cramped ? styles.half : styles.third}

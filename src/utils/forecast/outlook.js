@@ -1,6 +1,5 @@
 /** @import { Status } from '../types' */
 /** @import { Slot } from './timeline' */
-import { SEVERITY } from '../risk/status';
 import { HOUR } from '../time/durations';
 
 /**
@@ -14,15 +13,8 @@ import { HOUR } from '../time/durations';
  * @property {'weather' | 'data' | 'horizon'} end
  */
 
-/** Orders hours by verdict, then by how much is wrong with them. @param {Slot | undefined} slot */
-function badness(slot) {
-  const assessment = slot?.assessment;
-  if (!assessment?.status) {
-    return Infinity;
-  }
-  const reasons = assessment.reasons.reduce((sum, reason) => sum + SEVERITY[reason.severity], 0);
-  return SEVERITY[assessment.status] * 100 + reasons;
-}
+/** An hour with no verdict can be part of no span. @param {Slot | undefined} slot */
+const badness = slot => (slot?.assessment?.status ? slot.assessment.badness : Infinity);
 
 /**
  * @param {Slot[]} slots Consecutive hours, from the one under way.

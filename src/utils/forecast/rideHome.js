@@ -1,7 +1,7 @@
 /** @import { Zone } from '../types' */
 /** @import { Judge } from '../risk/assess' */
 /** @import { Slot } from './timeline' */
-import { concern } from '../risk/status';
+import { worstOf } from '../risk/status';
 import { DAY, HOUR } from '../time/durations';
 import { instantOf, localDay, wallClock } from '../time/zone';
 
@@ -24,7 +24,6 @@ export function rideHome(judge, zone, hour, now) {
   };
   const today = localDay(zone, now);
   const left = showings(today);
-  return (left.length ? left : showings(today + 1))
-    .map(time => ({ time, assessment: judge(time) }))
-    .reduce((a, b) => (concern(b.assessment?.status) > concern(a.assessment?.status) ? b : a));
+  const times = left.length ? left : showings(today + 1);
+  return worstOf(times.map(time => ({ time, assessment: judge(time) })));
 }

@@ -11,6 +11,9 @@ import { localDay, offsetAt, wallClock } from '../time/zone';
 /** @param {number} wall A clock reading, as a time to be read in UTC. @param {boolean} hour12 */
 export const wallTime = (wall, hour12) => moment.utc(wall).format(hour12 ? 'h:mm A' : 'HH:mm');
 
+/** "3 PM" for a whole hour. @param {number} wall @param {boolean} hour12 */
+export const shortWallTime = (wall, hour12) => wallTime(wall, hour12).replace(':00 ', ' ');
+
 /** @param {number} time @param {Clock} clock */
 export const clockTime = (time, { zone, hour12 }) => wallTime(wallClock(zone, time), hour12);
 
@@ -37,11 +40,11 @@ export const timeSpan = (from, to, clock) =>
 /** The words on one hour of a strip. @param {number} time @param {Clock} clock */
 export function stripLabels(time, { zone, hour12 }) {
   const wall = moment.utc(wallClock(zone, time));
-  const hour = wallTime(+wall, hour12);
+
   return {
     day: moment.weekdaysShort(wall.day()),
-    hour: hour.replace(':00 ', ' '),
-    spoken: `${moment.weekdays(wall.day())} ${hour}`,
+    hour: shortWallTime(+wall, hour12),
+
     startsDay: wall.hour() === 0,
   };
 }

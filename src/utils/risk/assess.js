@@ -2,7 +2,7 @@
 import { DAY, HOUR } from '../time/durations';
 import { reasonsFor } from './reasons';
 import { roadStates } from './road';
-import { SEVERITY } from './status';
+import { concern, SEVERITY } from './status';
 
 /** @param {Reason} a @param {Reason} b */
 const worstFirst = (a, b) => SEVERITY[b.severity] - SEVERITY[a.severity];
@@ -60,7 +60,11 @@ export function createJudge(hours, bike) {
     const reasons = reasonsFor(hour, roads[i], dayRain[i], bike).sort(worstFirst);
     const unknown = hour.windKmh === null && hour.tempC === null;
     const status = unknown ? null : (reasons[0]?.severity ?? 'GO');
-    return { hour, status, reasons, road: roads[i].state };
+    let badness = 100 * concern(status);
+    for (let r = 0; r < reasons.length; r++) {
+      badness += SEVERITY[reasons[r].severity];
+    }
+    return { hour, status, reasons, road: roads[i].state, badness };
   };
 
   return time => {

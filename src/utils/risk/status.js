@@ -8,3 +8,14 @@ export const SEVERITY = { GO: 0, CAUTION: 1, RISKY: 2 };
  * @param {Status | null | undefined} status
  */
 export const concern = status => (status ? SEVERITY[status] : 0.5);
+
+/**
+ * The first of the worst. One outside the forecast counts as unknown.
+ * @template {{ assessment: import('../types').Assessment | null }} T
+ * @param {T[]} items
+ */
+export function worstOf(items) {
+  /** @param {T} item */
+  const badness = item => item.assessment?.badness ?? 100 * concern(null);
+  return items.reduce((a, b) => (badness(b) > badness(a) ? b : a));
+}

@@ -6,7 +6,7 @@ import { lengthKm, sampleRoute } from './sample';
 export const MAX_STOPS = 3;
 export const MAX_ROUTE_KM = 1000;
 export const MAX_ROUTE_NAME = 60;
-export const HERE = 'Current location';
+const HERE = 'Current location';
 
 /** @param {Itinerary} itinerary @returns {Waypoint[]} */
 export const waypointsOf = ({ start, stops, destination }) => [start, ...stops, destination];

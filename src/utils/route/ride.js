@@ -3,7 +3,7 @@
 /** @import { Sample } from './sample' */
 import { spotKey } from '../geo/grid';
 import { createJudge } from '../risk/assess';
-import { concern, SEVERITY } from '../risk/status';
+import { concern, worstOf } from '../risk/status';
 import { HOUR } from '../time/durations';
 
 export const MAX_LISTED_POINTS = 12;
@@ -17,7 +17,7 @@ export const MAX_LISTED_POINTS = 12;
  * @property {number} arriveAt
  * @property {RidePoint[]} points
  * @property {Status | null} status The worst among the points that could be judged.
- * @property {RidePoint | null} worst The first point with that status.
+ * @property {RidePoint | null} worst Of the points with that status, the first with the most wrong.
  * @property {number} judged
  * @property {number} dark Points reached in darkness.
  */
@@ -58,15 +58,15 @@ export function judgeRide(course, departAt, speedKmh) {
     const point = { place, time, assessment: place.judge(time) };
     ride.points.push(point);
     ride.arriveAt = time;
-    const status = point.assessment?.status;
-    if (status) {
+    const { assessment } = point;
+    if (assessment?.status) {
       ride.judged++;
-      if (!ride.status || SEVERITY[status] > SEVERITY[ride.status]) {
-        ride.status = status;
+      if (assessment.badness > (ride.worst?.assessment?.badness ?? -1)) {
+        ride.status = assessment.status;
         ride.worst = point;
       }
     }
-    if (point.assessment?.hour.isDay === false) {
+    if (assessment?.hour.isDay === false) {
       ride.dark++;
     }
   }
@@ -92,11 +92,7 @@ export function listedPoints({ points }) {
       Math.floor((i * between.length) / stretches),
       Math.floor(((i + 1) * between.length) / stretches),
     );
-    picked.add(
-      stretch.reduce((a, b) =>
-        concern(b.assessment?.status) > concern(a.assessment?.status) ? b : a,
-      ),
-    );
+    picked.add(worstOf(stretch));
   }
   return points.filter(point => point.place.name !== null || picked.has(point));
 }

@@ -1,0 +1,235 @@
+import Geolocation from '@react-native-community/geolocation';
+import Mapbox from '@rnmapbox/maps';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { AppState, Linking, RefreshControl } from 'react-native';
+import App from './App';
+import { config } from './src/api/config';
+import { listenInBackground } from './src/api/device/notifications';
+import { cacheStore, riderStore } from './src/api/device/storage';
+import './src/pages/navigation/Shell';
+import notifee, { phone } from './test/fakeNotifee';
+import { withStandIn } from './test/standIn';
+import { MAPBOX_TOKEN } from './tools/standin/mapbox.js';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+const standIn = withStandIn();
+const press = element => act(async () => fireEvent.press(element));
+const tap = async id => press(await screen.findByTestId(id));
+const tapText = async text => press(await screen.findByText(text));
+const verdict = (status, box = 'decision') =>
+  waitFor(() => within(screen.getByTestId(box)).getByText(status));
+const everythingStored = () => JSON.stringify([...riderStore.entries, ...cacheStore.entries]);
+
+const appStateListeners = new Set();
+const returnToApp = () =>
+  act(async () =>
+    ['background', 'active'].forEach(state =>
+      appStateListeners.forEach(listener => listener(state)),
+    ),
+  );
+
+async function firstLaunch() {
+  render(<App />);
+  await tap('accept-disclaimer');
+  await tap('bike-naked');
+}
+
+async function restart() {
+  screen.unmount();
+  render(<App />);
+  await screen.findByTestId('tab-now');
+}
+
+async function choose(field, text) {
+  fireEvent.changeText(await screen.findByTestId(field), text);
+  await tap('place-suggestion');
+}
+
+async function analyseToComo() {
+  await tap('tab-route');
+  await choose('route-destination', 'Como');
+  await tap('analyse');
+  await verdict('GO', 'route-decision');
+}
+
+async function addReminder() {
+  await tap('tab-reminders');
+  await tap('add-reminder');
+  const label = await screen.findByTestId('reminder-label');
+  await act(async () => fireEvent.changeText(label, 'Commute'));
+  await tap('save-reminder');
+  await screen.findByTestId('reminder-row');
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  riderStore.entries.clear();
+  cacheStore.entries.clear();
+  phone.reset();
+  Geolocation.getCurrentPosition.mockImplementation(found =>
+    found({ coords: { latitude: 45.4642, longitude: 9.19 } }),
+  );
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+test('a position goes in and the verdict comes out; pulling and returning both refresh it', async () => {
+  standIn.scenario.weather = () => ({ wind_gusts_10m: 40 });
+  await firstLaunch();
+  expect(await screen.findByLabelText('CAUTION: Gusts 40 km/h')).toBeOnTheScreen();
+  expect(standIn.requests[0].search).toContain('latitude=45.5&longitude=9.2&');
+
+  standIn.scenario.weather = () => ({ temperature_2m: 2, relative_humidity_2m: 95 });
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await verdict('RISKY');
+  expect(screen.getByTestId('road')).toHaveTextContent('Ice risk');
+
+  standIn.scenario.weather = () => ({});
+  await returnToApp();
+  await verdict('GO');
+
+  standIn.scenario.tamper = () => null;
+  await restart();
+  await screen.findByText(/Couldn't update.*offline/);
+  await verdict('GO');
+});
+
+test('with location denied, the settings and search are offered', async () => {
+  Geolocation.getCurrentPosition.mockImplementation((_, failed) => failed({ code: 1 }));
+  await firstLaunch();
+  await screen.findByText('Location off');
+  await tapText('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  await tapText('Search for a place');
+  await choose('place-search', 'bormio');
+  await verdict('GO');
+  expect(screen.getByText('Bormio')).toBeOnTheScreen();
+});
+
+test('without a token the route is sketched, and Mapbox is never touched', async () => {
+  await firstLaunch();
+  await analyseToComo();
+  expect(screen.getByTestId('route-sketch')).toBeOnTheScreen();
+  expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
+  Linking.openURL.mockRejectedValueOnce(new Error('No app'));
+  await tap('open-google-maps');
+  await screen.findByText(/Couldn't open Google Maps/);
+  expect(Linking.openURL.mock.lastCall[0]).toBe(
+    'https://www.google.com/maps/dir/?api=1&destination=Como%2C%20Lombardy%2C%20Italy&travelmode=driving',
+  );
+});
+
+describe('with a Mapbox token', () => {
+  beforeEach(() => {
+    config.mapboxToken = MAPBOX_TOKEN;
+  });
+
+  test('the map is drawn with telemetry off, and gives way to the sketch if it fails', async () => {
+    await firstLaunch();
+    await screen.findByText('Milan');
+    await analyseToComo();
+    const map = await waitFor(() => screen.UNSAFE_getByType('MapView'));
+    expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
+    expect(screen.UNSAFE_getAllByType('MarkerView')).toHaveLength(3);
+    expect(screen.UNSAFE_getByType('ShapeSource').props.shape.geometry.coordinates[0]).toEqual([
+      9.2, 45.5,
+    ]);
+    fireEvent(map, 'mapLoadingError');
+    expect(screen.getByTestId('route-sketch')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('route-point')).toHaveLength(3);
+  });
+
+  test('nothing from Mapbox is stored unless it allows that', async () => {
+    standIn.scenario.mayStorePlaces = false;
+    await firstLaunch();
+    await screen.findByText('Milan');
+    await tap('change-place');
+    await choose('place-search', 'Bormio');
+    await screen.findByText("This place won't be remembered");
+    await verdict('GO');
+    await analyseToComo();
+    await tap('save-route');
+    await screen.findByText(/Mapbox does not allow/);
+    expect(everythingStored()).not.toMatch(/Milan|Bormio|Como|46\.5,10\.4/);
+
+    standIn.scenario.mayStorePlaces = true;
+    await tap('save-route');
+    await screen.findByText('Route saved');
+    await waitFor(() => expect(everythingStored()).toContain('Como, Lombardy'));
+  });
+
+  test.each([401, 422, 429])(
+    'a %i says that search is unavailable, and Now shows coordinates',
+    async status => {
+      standIn.scenario.tamper = (answer, url) =>
+        url.pathname.includes('geocode') ? { status, body: { message: 'No' } } : answer;
+      await firstLaunch();
+      await verdict('GO');
+      await tapText('45.5, 9.2');
+      fireEvent.changeText(await screen.findByTestId('place-search'), 'Como');
+      expect(await screen.findByText(/^Search unavailable/)).toBeOnTheScreen();
+    },
+  );
+});
+
+test('a reminder outlives a force-quit, fires at 07:00, opens Now, and ends when deleted', async () => {
+  listenInBackground();
+  await firstLaunch();
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+  await addReminder();
+  await waitFor(() => expect(phone.alarms.size).toBe(5));
+  phone.alarms.clear();
+  await restart();
+  await waitFor(() => expect(phone.alarms.size).toBe(5));
+
+  const [id, first] = [...phone.alarms].sort((a, b) => a[1] - b[1])[0];
+  expect(new Date(first).toLocaleTimeString('en-GB', { timeZone: 'Europe/Rome' })).toBe('07:00:00');
+  expect([phone.ring(first - 1), phone.ring(first)]).toEqual([[], ['Commute']]);
+
+  for (const where of ['foreground', 'background']) {
+    await tap('tab-settings');
+    await tapText('How we decide');
+    await screen.findByText(/The worst rule sets the verdict/);
+    await act(async () => phone.press(id, where));
+    expect(await screen.findByTestId('tab-now')).toBeSelected();
+  }
+
+  await tap('tab-reminders');
+  await press(await screen.findByLabelText('Delete Commute at 07:00'));
+  await waitFor(() => expect(phone.database.size).toBe(0));
+  expect(phone.ring(Infinity)).toEqual([]);
+});
+
+test('a reminder says why it may not fire, until that is put right', async () => {
+  Object.assign(phone, { answer: false, exact: false });
+  await firstLaunch();
+  await addReminder();
+  await screen.findByText('Notifications blocked');
+  await tapText('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  phone.allowed = true;
+  await returnToApp();
+  await screen.findByText(/May be late/);
+  expect(phone.alarms.size).toBe(5);
+  await tapText('Allow exact alarms');
+  expect(notifee.openAlarmPermissionSettings).toHaveBeenCalled();
+
+  Object.assign(phone, { exact: true, gate: () => Promise.reject(new Error('No')) });
+  await returnToApp();
+  await screen.findByText("Couldn't schedule this reminder.");
+  Object.assign(phone, { channelBlocked: true, gate: () => {} });
+  await tapText('Try again');
+  await screen.findByText('Notifications blocked');
+});

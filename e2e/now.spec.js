@@ -1,0 +1,208 @@
+import { expect, GREEN, GREY, HOUR, milan, MINUTE, test } from './support/app.js';
+
+test('rain stamped 08:00 falls in the hour from 07:00', async ({ app }) => {
+  await app.start({ weather: ({ time }) => ({ precipitation: time === milan('08:00') ? 4 : 0 }) });
+  await app.expectVerdict('RISKY');
+  await expect(app.id('hour-row').first()).toContainText(
+    /08:00.*CAUTION.*still wet from rain 1 h ago.*rain none/,
+  );
+});
+
+test.describe('on a phone in London', () => {
+  test.use({ timezoneId: 'Europe/London', geolocation: { latitude: 51.5074, longitude: -0.1278 } });
+
+  test("another place's hours are on its own clock, and say so", async ({ app }) => {
+    await app.start({ at: Date.parse('2026-07-01T12:10Z') });
+    await expect(app.id('hour-row').first()).toContainText('14:00');
+    await expect(app.text(/Local time/)).toHaveCount(0);
+    await app.pickPlace('Milan');
+    await expect(app.text('Local time in Milan (UTC+2)')).toBeVisible();
+    await expect(app.id('outlook-hour').first()).toContainText('14:00');
+    await expect(app.id('hour-row').first()).toContainText('15:00');
+  });
+
+  test('rows follow a clock change', async ({ app }) => {
+    const frost = Date.parse('2026-10-25T07:00Z');
+    await app.start({
+      at: Date.parse('2026-10-24T23:30Z'),
+      weather: ({ time }) => (time === frost ? { temperature_2m: -1 } : {}),
+    });
+    await expect(app.id('hour-row')).toHaveText([/^01:00/, /^01:00/, /^02:00/, /^03:00/, /^04:00/]);
+    await expect(app.id('next-window')).toContainText('Good until 07:00');
+  });
+});
+
+test('the cached verdict shows without network or position, greys, and ends', async ({
+  app,
+  page,
+}) => {
+  await app.start({
+    weather: ({ time }) => (time === milan('10:00') ? { wind_gusts_10m: 60 } : {}),
+  });
+  await expect(app.id('decision')).toHaveCSS('background-color', GREEN);
+  app.cutNetwork();
+  await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
+  await app.restart();
+  await app.expectVerdict('GO');
+  await expect(app.id('change-place')).toContainText('45.5, 9.2');
+
+  await app.skip(2 * HOUR);
+  await app.expectVerdict('RISKY');
+  await app.skip(HOUR + MINUTE);
+  await expect(app.id('decision')).toContainText('Stale');
+  await expect(app.id('decision')).toHaveCSS('background-color', GREY);
+  await app.skip(70 * HOUR);
+  await app.expectVerdict('Data unavailable');
+});
+
+test('the cached verdict does not wait for the rest of the app, nor lose a tap', async ({
+  app,
+  page,
+}) => {
+  await app.start({ weather: { temperature_2m: 4 } });
+  await app.expectVerdict('CAUTION');
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await page.route('**/Shell-*.js', route => held.then(() => route.continue()));
+  await page.reload({ waitUntil: 'commit' });
+  await app.expectVerdict('CAUTION');
+  await expect(app.id('tab-now')).toHaveCount(0);
+  await app.id('decision').click();
+  release();
+  await expect(page.getByRole('dialog')).toContainText('Felt at 50 km/h');
+});
+
+for (const [name, answer, requests] of [
+  ['half a body', { status: 200, body: '{"hourly":{"time":[17' }, 1],
+  ['a captive portal', { status: 200, body: '<html>Sign in</html>' }, 1],
+  ['429', { status: 429, body: { error: true, reason: 'Minutely limit' } }, 1],
+  ['503', { status: 503, body: { error: true, reason: 'Overloaded' } }, 2],
+]) {
+  test(`${name} leaves the cache whole`, async ({ app }) => {
+    await app.start({ weather: { wind_gusts_10m: 40 } });
+    await app.expectVerdict('CAUTION');
+    app.standIn.scenario.tamper = () => answer;
+    await app.id('refresh').click();
+    await expect(app.text(/Couldn't update/)).toBeVisible();
+    expect(app.forecastRequests()).toHaveLength(1 + requests);
+    await app.restart();
+    await expect(app.id('decision')).toContainText('Gusts 40 km/h');
+  });
+}
+
+test('units change everywhere, offline too', async ({ app, page }) => {
+  await app.start({ weather: { wind_gusts_10m: 40 } });
+  await app.analyse(null, 'Bormio');
+  await app.expectVerdict('CAUTION', 'route-decision');
+  app.cutNetwork();
+  await app.tab('settings');
+  await page.getByRole('radio', { name: 'mph' }).click();
+  for (const [tab, box] of [
+    ['now', 'decision'],
+    ['route', 'route-decision'],
+  ]) {
+    await app.tab(tab);
+    await expect(app.id(box)).toContainText('CAUTION Gusts 25 mph');
+    await expect(app.text('15°C')).toBeVisible();
+    await expect(app.text(/\bkm\b/)).toHaveCount(0);
+  }
+  await expect(app.id('route-point').last()).toContainText('90 mi');
+});
+
+test("a slow reply for one place never shows under another's name", async ({ app }) => {
+  await app.start({ weather: ({ lat }) => (lat === 46.5 ? { wind_gusts_10m: 70 } : {}) });
+  await app.expectVerdict('GO');
+  app.standIn.scenario.delayMs = url => (url.searchParams.get('elevation') === '122' ? 2500 : 0);
+  await app.pickPlace('Milan');
+  await expect(app.text('Getting the forecast…')).toBeVisible();
+  await expect(app.id('decision')).toHaveCount(0);
+  await app.pickPlace('Bormio');
+  await app.expectVerdict('RISKY');
+  await new Promise(resolve => setTimeout(resolve, 2500));
+  await expect(app.id('change-place')).toContainText('Bormio');
+  await app.expectVerdict('RISKY');
+
+  await app.restart();
+  await app.expectVerdict('RISKY');
+  await app.id('change-place').click();
+  await app.button('Use my location').click();
+  await app.expectVerdict('GO');
+});
+
+test('after a move with no network, the old place is named and its GO is grey', async ({
+  app,
+  context,
+}) => {
+  await app.start();
+  await app.expectVerdict('GO');
+  app.cutNetwork();
+  await context.setGeolocation({ latitude: 46.47, longitude: 10.37 });
+  await app.id('refresh').click();
+  await expect(app.id('decision')).toContainText('last known place');
+  await expect(app.id('decision')).toHaveCSS('background-color', GREY);
+  await expect(app.id('change-place')).toContainText('45.5, 9.2');
+  await app.id('hour-row').first().click();
+  await expect(app.id('hour-detail')).toContainText('45.5, 9.2');
+  await app.id('back').click();
+  app.mendNetwork();
+  await app.skip(MINUTE);
+  await expect(app.id('change-place')).toContainText('46.5, 10.4');
+  await expect(app.id('decision')).toHaveCSS('background-color', GREEN);
+});
+
+test('with no fix in time, search is offered', async ({ app, page }) => {
+  await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
+  await app.start();
+  await expect(app.text('Finding your position…')).toBeVisible();
+  await app.skip(10_000);
+  await expect(app.text('Location off')).toBeVisible();
+  await app.button('Search for a place').click();
+  await app.choose(app.id('place-search'), 'Como');
+  await app.expectVerdict('GO');
+});
+
+test('search takes text as people type it', async ({ app }) => {
+  await app.start();
+  await app.id('change-place').click();
+  const field = app.id('place-search');
+  for (const [typed, found] of [
+    ['Ås', [/Ås Akershus, Norway/]],
+    ['東京', [/Tokyo, Japan/]],
+    ['  mILan ', [/Milan Lombardy, Italy/]],
+    ['zurich', [/Zürich/]],
+    ['Paris', [/Île-de-France, France/, /Texas, United States/]],
+    ['Paris, Fra', [/France/]],
+  ]) {
+    await field.fill(typed);
+    await field.press('Enter');
+    await expect(app.id('place-suggestion')).toHaveText(found);
+  }
+  await field.fill('a&name=Milan#<b>');
+  await expect(app.text('No places match “a&name=Milan#<b>”')).toBeVisible();
+  await field.fill('x'.repeat(5000));
+  await expect(app.text(/too long for a place name/)).toBeVisible();
+  app.cutNetwork();
+  await field.fill('Rome');
+  await expect(app.text(/Search unavailable/)).toBeVisible();
+  app.mendNetwork();
+  await field.press('Enter');
+  await expect(app.id('place-suggestion')).toHaveCount(1);
+});
+
+test('clearing the cache spares what the rider saved', async ({ app, page }) => {
+  await app.start();
+  await app.addReminder('Commute');
+  app.cutNetwork();
+  await app.tab('settings');
+  await app.button(/Clear cached data/).click();
+  await expect(app.text('Cached data cleared.')).toBeVisible();
+  await app.tab('now');
+  await expect(app.text("Couldn't update")).toBeVisible();
+  await expect(app.id('decision')).toHaveCount(0);
+  expect(
+    await page.evaluate(() => Object.keys(localStorage).filter(key => key.includes('cache'))),
+  ).toEqual([]);
+  await app.restart();
+  await app.tab('reminders');
+  await expect(app.id('reminder-row')).toContainText('Commute');
+});

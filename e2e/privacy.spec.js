@@ -1,0 +1,83 @@
+import { readFileSync } from 'node:fs';
+import { expect, fakeNotifications, test } from './support/app.js';
+
+const listed = readFileSync(new URL('../docs/privacy.md', import.meta.url), 'utf8');
+
+test('no unrounded position and no unlisted host, in any request or storage write', async ({
+  app,
+  page,
+  context,
+}) => {
+  // The build's own settings are kept, and its requests answered by the stand-in.
+  const PATHS = { 'tiles.openfreemap.org': '/map-style' };
+  await page.route(`${app.origin}/`, async route => {
+    const html = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'text/html',
+      body: html.replace(/(id="settings"[^>]*>)[^<]*/, '$1{}'),
+    });
+  });
+  await context.route(/open-meteo\.com|openfreemap\.org/, async route => {
+    const { hostname, pathname, search } = new URL(route.request().url());
+    const reply = await fetch(app.standIn.origin + (PATHS[hostname] ?? pathname) + search);
+    await route.fulfill({
+      json: await reply.json(),
+      headers: { 'access-control-allow-origin': '*' },
+    });
+  });
+  const requests = [];
+  const writes = [];
+  context.on('request', request => requests.push(request));
+  await page.exposeFunction('wrote', text => writes.push(text));
+  await page.addInitScript(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      window.wrote(`${key} ${value}`);
+      setItem.call(this, key, value);
+    };
+  });
+  await fakeNotifications(page);
+
+  await app.start();
+  await app.setRideHome('18:00');
+  await app.id('hour-row').first().click();
+  await app.id('back').click();
+  await app.pickPlace('Bormio');
+  await app.expectVerdict('GO');
+  await app.analyse(null, 'Como', 'Stelvio');
+  await expect(app.id('route-map')).toBeVisible();
+  await app.id('save-route').click();
+  await app.button('Swap ends').click();
+  await app.id('analyse').click();
+  await app.id('open-google-maps').click();
+  await app.addReminder('Commute');
+  await app.restart();
+  await app.expectVerdict('GO');
+
+  const outside = () =>
+    requests.filter(request => /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()));
+  const hosts = () =>
+    [...new Set(outside().map(request => new URL(request.url()).hostname))].sort();
+  await expect
+    .poll(hosts)
+    .toEqual([
+      'api.open-meteo.com',
+      'geocoding-api.open-meteo.com',
+      'tiles.openfreemap.org',
+      'www.google.com',
+    ]);
+  hosts().forEach(host => expect(listed).toContain(`\`${host}\``));
+
+  const sent = outside().map(
+    request => `${decodeURIComponent(request.url())} ${request.postData()}`,
+  );
+  const stored = writes.map(text => text.replace(/\d\d\.\d{3}Z/g, ''));
+  expect([...sent, ...stored].filter(text => /\d\.\d\d/.test(text))).toEqual([]);
+  for (const kind of ['route/', 'reminder/', 'setting/place', 'forecast/45.5,9.2', 'lastCell']) {
+    expect(writes.join()).toContain(kind);
+  }
+  expect(await page.evaluate(async () => [await indexedDB.databases(), document.cookie])).toEqual([
+    [],
+    '',
+  ]);
+});

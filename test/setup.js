@@ -1,0 +1,35 @@
+// Until a test names its stand-in, there is no address to call, whatever a developer's .env says.
+jest.mock('../src/api/config', () => ({
+  config: { forecastUrl: '', searchUrl: '', mapboxUrl: '', mapboxToken: '', mapStyleUrl: '' },
+}));
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: () => require('./memoryStorage').memoryStorage(),
+}));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn(),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-notify-kit', () => require('./fakeNotifee'));
+jest.mock('react-native-localize', () => ({
+  getCountry: jest.fn(() => 'IT'),
+  getTemperatureUnit: jest.fn(() => 'celsius'),
+  getTimeZone: jest.fn(() => 'Europe/Rome'),
+  uses24HourClock: jest.fn(() => true),
+}));
+jest.mock('@rnmapbox/maps', () => ({
+  setAccessToken: jest.fn(async token => token),
+  setTelemetryEnabled: jest.fn(),
+  StyleURL: {},
+  ...Object.fromEntries(
+    ['MapView', 'Camera', 'ShapeSource', 'LineLayer', 'MarkerView'].map(name => [name, name]),
+  ),
+}));
