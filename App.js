@@ -15,8 +15,19 @@ const afterPaint = () =>
     setTimeout(resolve, 200);
   });
 
+/** @param {Launch} launch */
+async function loadShell(launch) {
+  if (launch.forecast) {
+    await afterPaint();
+  }
+  const { startFetching } = await import('./src/pages/navigation/startFetching');
+  const client = startFetching(launch);
+  const { createShell } = await import('./src/pages/navigation/Shell');
+  return createShell(launch, client);
+}
+
 /**
- * Starts in two steps: the cached verdict, and only then the navigation, forms, maps and network.
+ * Starts in three steps: the cached verdict, the request for a fresh one, and then all the screens.
  * @param {{ onRestart: () => void }} props
  */
 function Start({ onRestart }) {
@@ -33,10 +44,7 @@ function Start({ onRestart }) {
 
   useEffect(() => {
     if (launch) {
-      Promise.resolve(launch.forecast && afterPaint())
-        .then(() => import('./src/pages/navigation/Shell'))
-        .then(({ createShell }) => createShell(launch))
-        .then(Shell => setLoaded({ Shell }), showBoundary);
+      loadShell(launch).then(Shell => setLoaded({ Shell }), showBoundary);
     }
   }, [launch, showBoundary]);
 

@@ -1,5 +1,6 @@
 /** @import { BikeType, Settings } from '../utils/types' */
 /** @import { createStore, RootState } from './store' */
+import { useDeferredValue } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectSettings } from './settingsSlice';
 
@@ -12,8 +13,11 @@ export const useAppSelector = useSelector.withTypes();
 /** @template {keyof Settings} Name @param {Name} name @returns {Settings[Name]} */
 export const useSetting = name => useAppSelector(state => selectSettings(state)[name]);
 
-/** For screens past the first launch, which cannot be reached without a bike. */
-export const useBike = () => /** @type {BikeType} */ (useSetting('bike')?.type);
+/**
+ * For screens past the first launch, which cannot be reached without a bike. It is changed in
+ * Settings, and they catch up behind that screen.
+ */
+export const useBike = () => useDeferredValue(/** @type {BikeType} */ (useSetting('bike')?.type));
 
 /** How many records under a key prefix could not be read. @param {string} prefix */
 export const useUnreadCount = prefix =>

@@ -37,6 +37,9 @@ const liveQuery = spot =>
         }
       : skipToken,
     structuralSharing: false,
+    staleTime: REFRESH_AFTER,
+    // The launch's request may have just failed.
+    retryOnMount: false,
   });
 
 /** @param {Target} spot */
@@ -67,7 +70,6 @@ export function useKnownForecast(spot) {
 export function useForecast(spot) {
   const { error, isFetching, refetch } = useQuery({
     ...liveQuery(spot),
-    staleTime: REFRESH_AFTER,
     refetchOnWindowFocus: 'always',
     refetchInterval: ({ state }) => (kindOf(state.error) === 'offline' ? MINUTE : REFRESH_AFTER),
   });
@@ -101,6 +103,9 @@ export function seedWeather(client, { lastCell, spot, forecast }) {
     client.setQueryData(cachedQuery(spot).queryKey, forecast);
   }
 }
+
+/** @param {QueryClient} client @param {Spot} spot */
+export const prefetchForecast = (client, spot) => client.prefetchQuery(liveQuery(spot));
 
 /** Forgets all weather, stored and in memory. @param {QueryClient} client */
 export async function forgetWeather(client) {

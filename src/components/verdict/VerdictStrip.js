@@ -50,7 +50,8 @@ export function VerdictStrip({ label, cells, clock, greyed, selected, onPick, ce
         {cells.map(({ time, status, isDay }) => (
           <Cell
             key={time}
-            {...stripLabels(time, clock)}
+            zone={clock.zone}
+            hour12={clock.hour12}
             {...{ time, status, isDay, greyed, width, onPick }}
             selected={time === selected}
             testID={cellTestID}
@@ -63,7 +64,7 @@ export function VerdictStrip({ label, cells, clock, greyed, selected, onPick, ce
 
 const Cell = memo(
   /**
-   * @param {StripCell & ReturnType<typeof stripLabels> & {
+   * @param {StripCell & Omit<Clock, 'now'> & {
    *   greyed: boolean, selected: boolean, width: number, onPick: (time: number) => void, testID: string,
    * }} props
    */
@@ -71,9 +72,8 @@ const Cell = memo(
     time,
     status,
     isDay,
-    day,
-    hour,
-    startsDay,
+    zone,
+    hour12,
     greyed,
     selected,
     width,
@@ -82,6 +82,7 @@ const Cell = memo(
   }) {
     const palette = usePalette();
     const paint = paintFor(palette, status, greyed);
+    const { day, hour, startsDay } = stripLabels(time, { zone, hour12 });
     const night = isDay === false;
     const color = selected ? palette.ground : palette.text;
     const backgroundColor = selected ? palette.tint : night ? palette.control : undefined;

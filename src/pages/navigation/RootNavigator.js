@@ -7,8 +7,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { environment } from '../../api/device/environment';
 import { scheduler } from '../../api/device/notifications';
 import { usePalette } from '../../components/theme/Display';
@@ -21,18 +19,14 @@ import { ReminderFormPage } from '../reminders/ReminderFormPage';
 import { HowWeDecidePage } from '../settings/HowWeDecidePage';
 import { RideHomePage } from '../settings/RideHomePage';
 import { SafetyNoticePage } from '../settings/SafetyNoticePage';
+import { presentation, screenLayout } from './hiding';
 import { Tabs } from './Tabs';
-
-if (Platform.OS === 'web') {
-  // On by default on phones. It takes a hidden tab out of focus and layout.
-  enableScreens();
-}
 
 const Stack = /** @type {typeof createNativeStackNavigator<StackRoutes>} */ (
   createNativeStackNavigator
 )();
 
-const OPTIONS = { headerShown: false };
+const OPTIONS = /** @type {const} */ ({ headerShown: false, presentation });
 const KEEP_TITLE = { enabled: false };
 
 /** In a browser every screen has the same address: Back works, and a reload opens Now. */
@@ -70,7 +64,7 @@ export function RootNavigator({ windChill }) {
 
   return (
     <NavigationContainer ref={ref} theme={theme} linking={LINKING} documentTitle={KEEP_TITLE}>
-      <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={screenLayout}>
         {ready ? (
           <>
             <Stack.Screen

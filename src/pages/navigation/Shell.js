@@ -11,8 +11,7 @@ import { locator } from '../../api/device/location';
 import { scheduler } from '../../api/device/notifications';
 import { riderStore } from '../../api/device/storage';
 import { positionQuery } from '../../api/device/usePosition';
-import { createQueryClient } from '../../api/queryClient';
-import { seedWeather } from '../../api/weather/useForecast';
+
 import { Display, usePalette } from '../../components/theme/Display';
 import { layout } from '../../components/theme/layout';
 import { useSetting } from '../../redux/hooks';
@@ -27,15 +26,14 @@ import { StorageAlert } from './StorageAlert';
 /**
  * Reads the rest of what is saved and wires up the whole app.
  * @param {Launch} launch
+ * @param {QueryClient} client
  * @returns {Promise<React.ComponentType<ShellProps>>}
  */
-export async function createShell(launch) {
+export async function createShell(launch, client) {
   const store = createStore(
     { storage: riderStore, scheduler },
     await loadRest(riderStore, launch.saved),
   );
-  const client = createQueryClient();
-  seedWeather(client, launch);
 
   return function Shell(props) {
     useEffect(() => followDevice(store, client), []);

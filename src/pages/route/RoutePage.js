@@ -2,8 +2,8 @@
 /** @import { SavedRoute, Units } from '../../utils/types' */
 /** @import { Refusal } from '../../utils/route/itinerary' */
 /** @import { Timing } from './useRides' */
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { EXPLANATION } from '../../api/problem';
 import { Button } from '../../components/base/Button';
 import { Hint, Notice } from '../../components/base/Notice';
@@ -43,14 +43,12 @@ const refusals = units => ({
 export function RoutePage() {
   const dispatch = useAppDispatch();
   const units = useUnits();
+  const { height } = useWindowDimensions();
   const draft = useDraft();
   const { analyse, refusal, problem, offline, waiting, result } = useRouteAnalysis(draft.fields);
-  const [timing, setTiming] = useState(
+  // Kept here so that it outlasts an edit of the route.
+  const lastTiming = useRef(
     /** @type {Timing} */ ({ leaveAt: null, speedKmh: SPEED_KMH.usual, backAt: null }),
-  );
-  const changeTiming = useCallback(
-    (/** @type {Partial<Timing>} */ change) => setTiming(old => ({ ...old, ...change })),
-    [],
   );
   const undo = useUndo(
     'Route deleted',
@@ -83,15 +81,18 @@ export function RoutePage() {
       />
       {unpicked && <Hint>Pick each place from its suggestions.</Hint>}
       {!!shown && (
-        <View ref={answer} collapsable={false} style={layout.stack}>
+        <View
+          ref={answer}
+          collapsable={false}
+          style={[layout.stack, result && { minHeight: height }]}
+        >
           {refusal && <Notice {...refusals(units)[refusal]} />}
           {waiting && <Waiting label="Checking the route…" />}
           {problem && <Notice title="Couldn't get the forecast" detail={EXPLANATION[problem]} />}
           {result && (
             <RouteResult
               analysed={result}
-              timing={timing}
-              onTiming={changeTiming}
+              lastTiming={lastTiming}
               failed={!!problem}
               offline={offline}
             />

@@ -1,5 +1,5 @@
 /** @import { Rides } from './useRides' */
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { config } from '../../api/config';
 import { Choice } from '../../components/base/Choice';
 import { Group, Section } from '../../components/base/Group';
@@ -13,8 +13,8 @@ import { routeGeometry } from '../../utils/route/geometry';
 import { listedPoints, worseDirection } from '../../utils/route/ride';
 import { lengthKm, SAMPLE_EVERY_KM } from '../../utils/route/sample';
 
-/** The map and the list, for the worse direction unless the rider picks one. @param {{ rides: Rides }} props */
-export function RoutePoints({ rides: { out, back, phone, stale } }) {
+/** The map and the list, for the worse direction unless the rider picks one. @param {{ rides: Pick<Rides, 'out' | 'back' | 'phone' | 'stale'> }} props */
+function Points({ rides: { out, back, phone, stale } }) {
   const units = useUnits();
   const [picked, setPicked] = useState(/** @type {'out' | 'back' | null} */ (null));
   const direction = (back && (picked ?? worseDirection(out, back))) ?? 'out';
@@ -49,3 +49,5 @@ export function RoutePoints({ rides: { out, back, phone, stale } }) {
     </Section>
   );
 }
+
+export const RoutePoints = memo(Points);

@@ -1,5 +1,6 @@
 /** @import { Timing } from './useRides' */
 /** @import { Analysed } from './useRouteAnalysis' */
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Group } from '../../components/base/Group';
 import { Hint } from '../../components/base/Notice';
@@ -21,16 +22,24 @@ import { WhenToLeave } from './WhenToLeave';
 /**
  * @param {object} props
  * @param {Analysed} props.analysed
- * @param {Timing} props.timing
- * @param {import('./WhenToLeave').OnTiming} props.onTiming
+ * @param {React.RefObject<Timing>} props.lastTiming Where the rider's choices start from, and are left.
  * @param {boolean} props.failed
  * @param {boolean} props.offline
  */
-export function RouteResult({ analysed, timing, onTiming, failed, offline }) {
+function Result({ analysed, lastTiming, failed, offline }) {
+  const [timing, setTiming] = useState(lastTiming.current);
+  const onTiming = useCallback(
+    (/** @type {Partial<Timing>} */ change) =>
+      setTiming((lastTiming.current = { ...lastTiming.current, ...change })),
+    [lastTiming],
+  );
   const palette = usePalette();
   const rides = useRides(analysed, timing);
   const { out, back, better, phone, stale } = rides;
   const { status, reason, notes, unsure } = rideVerdict(out, back, phone, useUnits());
+  const latest = useMemo(() => ({ out, back, phone, stale }), [out, back, phone, stale]);
+  // The verdict is drawn first, and the long list below it straight after.
+  const listed = useDeferredValue(/** @type {typeof latest | null} */ (latest), null);
   const sources = waypointsOf(analysed.itinerary).map(place => place !== 'here' && place.source);
   return (
     <>
@@ -77,9 +86,15 @@ export function RouteResult({ analysed, timing, onTiming, failed, offline }) {
         </Group>
       )}
       <WhenToLeave rides={rides} timing={timing} onTiming={onTiming} />
-      <RoutePoints rides={rides} />
-      <RouteActions analysed={analysed} />
+      {listed && (
+        <>
+          <RoutePoints rides={listed} />
+          <RouteActions analysed={analysed} />
+        </>
+      )}
       <Credit sources={['weather', ...sources]} />
     </>
   );
 }
+
+export const RouteResult = memo(Result);

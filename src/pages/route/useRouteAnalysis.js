@@ -1,8 +1,8 @@
 /** @import { Itinerary } from '../../utils/types' */
 /** @import { Field } from './useDraft' */
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { useOnline } from '../../api/device/useOnline';
 import { positionQuery } from '../../api/device/usePosition';
 import { useRouteForecasts } from '../../api/weather/useRouteForecasts';
@@ -13,6 +13,18 @@ import { planRoute, waypointsOf } from '../../utils/route/itinerary';
  * `plan` is null while the rider's position is being found.
  * @typedef {{ fields: Field[], itinerary: Itinerary, plan: ReturnType<typeof planRoute> | null }} Request
  */
+
+/** Whether the tab is showing, noted without holding up the change of tab. */
+function useWatched() {
+  const [watched, setWatched] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      startTransition(() => setWatched(true));
+      return () => startTransition(() => setWatched(false));
+    }, []),
+  );
+  return watched;
+}
 
 /**
  * The analysis of the draft as it stands. It belongs to the fields it was asked for, so any edit
@@ -26,7 +38,13 @@ export function useRouteAnalysis(fields) {
   const request = last?.fields === fields ? last : null;
   const samples = request?.plan?.samples;
   const spots = samples?.map(sample => sample.spot) ?? null;
-  const { weather, problem, isFetching, refetch } = useRouteForecasts(spots, useIsFocused());
+  const { weather, problem, isFetching, refetch } = useRouteForecasts(spots, useWatched());
+
+  const asked = request?.itinerary;
+  const result = useMemo(
+    () => (asked && samples && weather ? { itinerary: asked, samples, weather } : null),
+    [asked, samples, weather],
+  );
 
   /** @param {Itinerary} itinerary @param {Field[]} [from] */
   async function analyse(itinerary, from = fields) {
@@ -49,8 +67,7 @@ export function useRouteAnalysis(fields) {
     problem: isFetching && !weather ? null : problem,
     offline: !online || problem === 'offline',
     waiting: !!request && (!request.plan || (isFetching && !weather)),
-    result:
-      request && samples && weather ? { itinerary: request.itinerary, samples, weather } : null,
+    result,
   };
 }
 

@@ -37,7 +37,7 @@ export const timeSpan = (from, to, clock) =>
     ? `${dayTime(from, clock)}–${clockTime(to, clock)}`
     : `${dayTime(from, clock)} to ${dayTime(to, clock)}`;
 
-/** The words on one hour of a strip. @param {number} time @param {Clock} clock */
+/** The words on one hour of a strip. @param {number} time @param {Omit<Clock, 'now'>} clock */
 export function stripLabels(time, { zone, hour12 }) {
   const wall = moment.utc(wallClock(zone, time));
 
