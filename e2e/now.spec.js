@@ -206,3 +206,23 @@ test('clearing the cache spares what the rider saved', async ({ app, page }) => 
   await app.tab('reminders');
   await expect(app.id('reminder-row')).toContainText('Commute');
 });
+
+test('location allowed after a refusal is picked up by itself', async ({ app, context }) => {
+  await context.clearPermissions();
+  await app.start();
+  await app.skip(10_000);
+  await expect(app.text('Location off')).toBeVisible();
+  await context.grantPermissions(['geolocation']);
+  await app.expectVerdict('GO');
+  await expect(app.text('Location off')).toHaveCount(0);
+});
+
+test('a launch asks once, even when the answer is 429', async ({ app }) => {
+  await app.start();
+  await app.expectVerdict('GO');
+  app.standIn.scenario.tamper = () => ({ status: 429, body: {} });
+  await app.restart();
+  await expect(app.text(/Couldn't update/)).toBeVisible();
+  await app.skip(2 * MINUTE);
+  expect(app.forecastRequests()).toHaveLength(2);
+});

@@ -8,9 +8,9 @@ async function photograph(page, path) {
   const viewport = page.viewportSize();
   const hidden = await page.evaluate(() =>
     Math.max(
-      ...[...document.querySelectorAll('[role=main] > *')].map(
-        e => e.scrollHeight - e.clientHeight,
-      ),
+      ...[...document.querySelectorAll('[role=main] > *')]
+        .filter(e => e.checkVisibility())
+        .map(e => e.scrollHeight - e.clientHeight),
     ),
   );
   await page.setViewportSize({ ...viewport, height: viewport.height + hidden });

@@ -79,11 +79,14 @@
  *   | 'visibility' | 'freezing' | 'cold' | 'heat' | 'heatIndex'
  *   | 'windMissing' | 'tempMissing' | 'rainMissing' | 'gustMissing' | 'dark'} ReasonCode
  *
- * @typedef {{ code: ReasonCode, severity: Status, value: number | null }} Reason
- *   A reason of severity GO is a note.
+ * @typedef {{ code: ReasonCode, severity: Status, value: number | null, limit?: Limit }} Reason
+ *   A reason of severity GO is a note. One about wind carries the bike's limits.
+ *
+ * @typedef {{ caution: number, risky: number }} Limit
  *
  * @typedef {object} Assessment
  * @property {Hour} hour
+ * @property {BikeType} bike
  * @property {Status | null} status Null when wind and temperature are both missing.
  * @property {Reason[]} reasons Worst first.
  * @property {Road['state']} road

@@ -1,11 +1,11 @@
 /**
  * Redraws every phone icon from web/public/icon.svg: `node tools/phone/icons.js`.
- * Uses Playwright's Chromium, or the one that CHROMIUM_PATH names.
  */
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
+import { launchOptions } from '../chromium.js';
 import { ANDROID_RES, IOS_ICON, LAUNCHER_SIZES, parseXml } from './project.js';
 
 /** @typedef {{ fill: string, d: string }} Shape */
@@ -91,7 +91,7 @@ async function writeBitmaps(ground, svg) {
     ),
   ];
 
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(launchOptions());
   try {
     const page = await browser.newPage();
     for (const { path, size, css, omitBackground } of bitmaps) {

@@ -33,6 +33,7 @@
  * @property {boolean} worksWhenClosed
  * @property {() => Promise<NotificationAccess>} getAccess
  * @property {() => Promise<unknown>} requestAccess
+ * @property {(onChange: () => void) => void} watchAccess For changes made with the app in front.
  * @property {() => Promise<string[]>} scheduledIds
  * @property {(trigger: Trigger, firstAt: number, access: NotificationAccess) => Promise<void>} set
  *   Replaces any trigger with the same id.

@@ -1,10 +1,9 @@
+import { watchPermission } from './permissions.web';
 import { readCell } from './position';
 
 /** @type {import('./contracts').Locator} */
 export const locator = {
   getCell: () => readCell(navigator.geolocation, 0),
-  async watchPermission(onChange) {
-    (await navigator.permissions.query({ name: 'geolocation' })).onchange = onChange;
-  },
+  watchPermission: onChange => watchPermission('geolocation', onChange),
   openSettings: null,
 };

@@ -45,6 +45,9 @@ export const scheduler = {
 
   requestAccess: () => notifee.requestPermission(),
 
+  // A phone's permissions change only while the app is away, and its return is already watched.
+  watchAccess() {},
+
   scheduledIds: () => notifee.getTriggerNotificationIds(),
 
   async set(trigger, firstAt, { exact }) {

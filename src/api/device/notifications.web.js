@@ -2,6 +2,7 @@
 import { nextOccurrence } from '../../utils/reminders/nextOccurrence';
 import { notificationText } from '../../utils/reminders/plan';
 import { phoneZone } from './locale';
+import { watchPermission } from './permissions.web';
 
 /** Timers stand still while a computer sleeps, so a long wait is taken in short steps. */
 const LONGEST_WAIT_MS = 30_000;
@@ -56,6 +57,7 @@ export const scheduler = {
   worksWhenClosed: false,
   getAccess: async () => ({ allowed: allowed(), exact: true }),
   requestAccess: async () => usable && Notification.requestPermission(),
+  watchAccess: onChange => watchPermission('notifications', onChange),
   scheduledIds: async () => [...pending.keys()],
 
   async set(trigger, at) {

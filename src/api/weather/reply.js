@@ -23,13 +23,14 @@ const column = (min, max) =>
 
 const COLUMNS = {
   temperature_2m: column(-95, 65),
-  relative_humidity_2m: column(0, 100),
+  // The provider's interpolation has been seen to overshoot on humidity and visibility, in fog.
+  relative_humidity_2m: column(0, 110),
   precipitation: column(0, 500),
   precipitation_probability: column(0, 100),
   wind_speed_10m: column(0, 500),
   wind_gusts_10m: column(0, 600),
   wind_direction_10m: column(0, 360),
-  visibility: column(0, 1_000_000),
+  visibility: column(-5000, 1_000_000),
   weather_code: column(0, 99),
   is_day: column(0, 1),
 };
@@ -115,16 +116,18 @@ export function toForecast(reply, fetchedAt) {
    */
   const hour = (time, start, end) => {
     const isDay = hourly.is_day?.[start] ?? null;
+    const humidity = hourly.relative_humidity_2m?.[start] ?? null;
+    const visibility = hourly.visibility?.[start] ?? null;
     return {
       time,
       tempC: hourly.temperature_2m?.[start] ?? null,
-      humidityPct: hourly.relative_humidity_2m?.[start] ?? null,
+      humidityPct: humidity && Math.min(humidity, 100),
       precipMm: hourly.precipitation?.[end] ?? null,
       precipProbPct: hourly.precipitation_probability?.[end] ?? null,
       windKmh: hourly.wind_speed_10m?.[start] ?? null,
       gustKmh: hourly.wind_gusts_10m?.[end] ?? null,
       windFromDeg: hourly.wind_direction_10m?.[start] ?? null,
-      visibilityM: hourly.visibility?.[start] ?? null,
+      visibilityM: visibility && Math.max(visibility, 0),
       weatherCode: worseCode(
         hourly.weather_code?.[start] ?? null,
         hourly.weather_code?.[end] ?? null,

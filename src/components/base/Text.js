@@ -6,7 +6,9 @@ import { TYPE } from '../theme/tokens';
 /** In a page, keeps two blocks from reading as one word to assistive tools. It takes no room. */
 const GAP = Platform.OS === 'web' ? ' ' : null;
 
-/** Large text wraps often, and must not part a number from its unit. @param {React.ReactNode} child */
+const SHORT_LINE = 360;
+
+/** Short lines wrap often, and must not part a number from its unit. @param {React.ReactNode} child */
 const unbroken = child =>
   typeof child === 'string'
     ? child.replace(/(\d) (?=(AM|PM|mph|km|mm|mi|min|in|ft|yd|m|h)\b)/g, '$1\u00a0')
@@ -36,7 +38,7 @@ export function Text({
   ...rest
 }) {
   const palette = usePalette();
-  const { fontScale } = useLayout();
+  const { width, fontScale } = useLayout();
   return (
     <>
       <NativeText
@@ -51,7 +53,7 @@ export function Text({
           style,
         ]}
       >
-        {fontScale > 1 ? Children.map(children, unbroken) : children}
+        {width / fontScale < SHORT_LINE ? Children.map(children, unbroken) : children}
       </NativeText>
       {GAP}
     </>

@@ -1,4 +1,4 @@
-/** @import { Assessment, BikeType } from '../../utils/types' */
+/** @import { Assessment } from '../../utils/types' */
 import { StyleSheet, View } from 'react-native';
 import { conditions } from '../../utils/format/conditions';
 import { furtherReasons } from '../../utils/format/reasons';
@@ -28,9 +28,10 @@ export function FurtherReasons({ assessment }) {
 
 /**
  * The figures behind an hour's verdict.
- * @param {{ assessment: Assessment, bike: BikeType, greyed: boolean, roadTestID?: string }} props
+ * @param {{ assessment: Assessment,  greyed: boolean, roadTestID?: string }} props
  */
-export function Conditions({ assessment, bike, greyed, roadTestID }) {
+export function Conditions({ assessment, greyed, roadTestID }) {
+  const { bike } = assessment;
   const told = conditions(assessment, useUnits());
   const { cramped } = useLayout();
   const facts = [
@@ -46,8 +47,20 @@ export function Conditions({ assessment, bike, greyed, roadTestID }) {
   return (
     <Section title={`Conditions for your ${bike === 'scooter' ? bike : `${bike} bike`}`}>
       <Group>
-        <WindGauge name={wind} kmh={windKmh} limit={WIND_LIMITS[bike].wind} greyed={greyed} />
-        <WindGauge name="Gust" kmh={gustKmh} limit={WIND_LIMITS[bike].gust} greyed={greyed} />
+        <WindGauge
+          name={wind}
+          value={told.wind}
+          kmh={windKmh}
+          limit={WIND_LIMITS[bike].wind}
+          greyed={greyed}
+        />
+        <WindGauge
+          name="Gust"
+          value={told.gust}
+          kmh={gustKmh}
+          limit={WIND_LIMITS[bike].gust}
+          greyed={greyed}
+        />
         <View style={styles.grid}>
           {facts.map(([name, value]) => (
             <View key={name} accessible style={[styles.fact, !cramped && styles.third]}>

@@ -1,8 +1,8 @@
-/** @import { Limit } from '../../utils/risk/thresholds' */
+/** @import { Limit } from '../../utils/types' */
 import { StyleSheet, View } from 'react-native';
-import { NOT_REPORTED } from '../../utils/format/conditions';
+
 import { speed, speedNumber } from '../../utils/format/units';
-import { reaching } from '../../utils/risk/reasons';
+import { reaching } from '../../utils/risk/thresholds';
 import { Text } from '../base/Text';
 import { usePalette, useUnits } from '../theme/Display';
 import { layout } from '../theme/layout';
@@ -11,21 +11,20 @@ import { SPACE } from '../theme/tokens';
 
 /**
  * A wind speed against the bike's two limits.
- * @param {{ name: string, kmh: number | null, limit: Limit, greyed: boolean }} props
+ * @param {{ name: string, value: string, kmh: number | null, limit: Limit, greyed: boolean }} props
  */
-export function WindGauge({ name, kmh, limit, greyed }) {
+export function WindGauge({ name, value, kmh, limit, greyed }) {
   const palette = usePalette();
   const units = useUnits();
-  /** @param {number} value @returns {`${number}%`} */
-  const share = value => `${Math.min(100, (75 * value) / limit.risky)}%`;
-  // 34.6 must not read as the 35 that it has not reached.
-  const close = kmh !== null && [limit.caution, limit.risky].some(at => Math.abs(at - kmh) < 1);
+  /** @param {number} speedKmh @returns {`${number}%`} */
+  const share = speedKmh => `${Math.min(100, (75 * speedKmh) / limit.risky)}%`;
+
   const paint = paintFor(palette, kmh === null ? null : reaching(kmh, limit), greyed);
   return (
     <View accessible style={[layout.cell, layout.tight]}>
       <View style={layout.spread}>
         <Text muted>{name}</Text>
-        <Text bold>{kmh === null ? NOT_REPORTED : speed(kmh, units, close ? 1 : 0)}</Text>
+        <Text bold>{value}</Text>
       </View>
       <View style={[styles.track, { backgroundColor: palette.control }]}>
         <View style={[styles.bar, { width: share(kmh ?? 0), backgroundColor: paint.fill }]} />

@@ -51,14 +51,16 @@ export async function createShell(launch, client) {
 
 /** @param {ReturnType<typeof createStore>} store @param {QueryClient} client */
 function followDevice(store, client) {
-  store.dispatch(syncRequested());
+  const sync = () => store.dispatch(syncRequested());
+  sync();
   locator.watchPermission(() => client.resetQueries(positionQuery));
+  scheduler.watchAccess(sync);
   const stops = [
     watchConnection(online => onlineManager.setOnline(online)),
     watchForeground(inFront => {
       focusManager.setFocused(inFront);
       if (inFront) {
-        store.dispatch(syncRequested());
+        sync();
       }
     }),
   ];

@@ -45,7 +45,7 @@ export function HourDetailPage({ navigation, route }) {
             greyed={verdicts.stale}
           />
           <FurtherReasons assessment={assessment} />
-          <Conditions assessment={assessment} bike={verdicts.bike} greyed={verdicts.stale} />
+          <Conditions assessment={assessment} greyed={verdicts.stale} />
           <Credit sources={['weather']} />
         </>
       ) : (

@@ -1,5 +1,5 @@
 /** @import { Verdicts } from './useVerdicts' */
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Group, Section } from '../../components/base/Group';
 import { Icon } from '../../components/base/Icon';
@@ -23,7 +23,9 @@ const ROWS = 5;
  */
 function Details({ verdicts, greyed, onOpenHour, onSetRideHome }) {
   const { cramped } = useLayout();
-  const { slots, clock, bike } = verdicts;
+  const { slots, clock } = verdicts;
+  // The strip is far below the fold, so the first drawing does not wait for it.
+  const stripDue = useDeferredValue(true, false);
   const present = slots[0].assessment;
   return (
     <>
@@ -43,7 +45,7 @@ function Details({ verdicts, greyed, onOpenHour, onSetRideHome }) {
         />
       </Group>
       {present && <FurtherReasons assessment={present} />}
-      {present && <Conditions assessment={present} bike={bike} greyed={greyed} roadTestID="road" />}
+      {present && <Conditions assessment={present} greyed={greyed} roadTestID="road" />}
       <Section title={`Next ${ROWS} hours`}>
         <Group>
           {slots.slice(1, 1 + ROWS).map(({ time, assessment }) => (
@@ -61,7 +63,7 @@ function Details({ verdicts, greyed, onOpenHour, onSetRideHome }) {
         <VerdictStrip
           label="Verdict by hour"
           cellTestID="outlook-hour"
-          cells={slots.map(({ time, assessment }) => ({
+          cells={(stripDue ? slots : []).map(({ time, assessment }) => ({
             time,
             status: assessment?.status ?? null,
             isDay: assessment?.hour.isDay ?? null,

@@ -18,7 +18,6 @@ export function useVerdicts(forecast) {
     const judge = createJudge(forecast.hours, bike);
     return {
       forecast,
-      bike,
       judge,
       slots: timeline(forecast, judge, phone.now),
       stale: isStale(forecast.fetchedAt, phone.now),

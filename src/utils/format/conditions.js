@@ -1,5 +1,6 @@
 /** @import { Assessment, Units } from '../types' */
-import { percent, rain, speed, temperature, visibility } from './units';
+import { WIND_LIMITS } from '../risk/thresholds';
+import { percent, rain, temperature, visibility, windSpeed } from './units';
 
 const ROAD_NAMES = { dry: 'Dry', wet: 'Wet', ice_risk: 'Ice risk' };
 
@@ -10,7 +11,7 @@ export const NOT_REPORTED = 'not reported';
  * @param {Assessment} assessment
  * @param {Units} units
  */
-export function conditions({ hour, road }, units) {
+export function conditions({ hour, road, bike }, units) {
   /** @param {number | null} value @param {(value: number, units: Units) => string} format */
   const told = (value, format) => (value === null ? NOT_REPORTED : format(value, units));
   const unknown = road === 'dry' && (hour.precipMm === null || hour.tempC === null);
@@ -20,8 +21,8 @@ export function conditions({ hour, road }, units) {
     humidity: told(hour.humidityPct, percent),
     rain: told(hour.precipMm, mm => (mm > 0 ? `${rain(mm, units)}/h` : 'none')),
     rainChance: told(hour.precipProbPct, percent),
-    wind: told(hour.windKmh, speed),
-    gust: told(hour.gustKmh, speed),
+    wind: told(hour.windKmh, kmh => windSpeed(kmh, units, WIND_LIMITS[bike].wind)),
+    gust: told(hour.gustKmh, kmh => windSpeed(kmh, units, WIND_LIMITS[bike].gust)),
     visibility: told(hour.visibilityM, visibility),
   };
 }

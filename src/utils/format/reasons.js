@@ -1,7 +1,7 @@
 /** @import { Assessment, Reason, ReasonCode, Status, Units } from '../types' */
-import { percent, rain, speed, temperature, visibility } from './units';
+import { percent, rain, temperature, visibility, windSpeed } from './units';
 
-/** @type {Record<ReasonCode, (value: number, units: Units) => string>} */
+/** @type {Record<ReasonCode, (value: number, units: Units, limit: Reason['limit']) => string>} */
 const WORDING = {
   iceRain: () => 'Ice risk: wet road near freezing',
   iceEarlierRain: hours => `Ice risk: what fell ${hours} h ago may have frozen`,
@@ -16,8 +16,8 @@ const WORDING = {
   snow: () => 'Snow',
   freezingRain: () => 'Freezing rain or drizzle',
   flood: (mm, units) => `Flooding possible: ${rain(mm, units)} of rain in 24 h`,
-  gust: (kmh, units) => `Gusts ${speed(kmh, units)}`,
-  wind: (kmh, units) => `Wind ${speed(kmh, units)}`,
+  gust: (kmh, units, limit) => `Gusts ${windSpeed(kmh, units, limit)}`,
+  wind: (kmh, units, limit) => `Wind ${windSpeed(kmh, units, limit)}`,
   rain: (mm, units) => `Rain ${rain(mm, units)}/h`,
   rainChance: chance => `${percent(chance)} chance of rain`,
   visibility: (metres, units) => `Visibility ${visibility(metres, units)}`,
@@ -33,7 +33,8 @@ const WORDING = {
 };
 
 /** @param {Reason} reason @param {Units} units */
-export const reasonText = (reason, units) => WORDING[reason.code](reason.value ?? 0, units);
+export const reasonText = (reason, units) =>
+  WORDING[reason.code](reason.value ?? 0, units, reason.limit);
 
 /** The reason that heads a verdict; without a verdict none does. @param {Assessment} assessment */
 const leadReason = assessment => (assessment.status ? assessment.reasons[0] : undefined);

@@ -1,4 +1,4 @@
-/** @import { Units } from '../types' */
+/** @import { Limit, Units } from '../types' */
 
 export const KM_PER_MILE = 1.609344;
 
@@ -24,6 +24,18 @@ export const speedNumber = (kmh, units, digits = 0) =>
 /** @param {number} kmh @param {Units} units @param {number} [digits] */
 export const speed = (kmh, units, digits = 0) =>
   `${speedNumber(kmh, units, digits)} ${speedUnitName(units)}`;
+
+/**
+ * Whole numbers, except that 49.6 must not read as a limit of 50 that it has not reached.
+ * @param {number} kmh
+ * @param {Units} units
+ * @param {Limit} [limit]
+ */
+export function windSpeed(kmh, units, limit) {
+  const shown = Number(speedNumber(kmh, units)) * (inMiles(units) ? KM_PER_MILE : 1);
+  const overstated = limit && [limit.caution, limit.risky].some(at => kmh < at && shown >= at);
+  return speed(kmh, units, overstated ? 1 : 0);
+}
 
 /** @param {number} celsius @param {Units} units @param {number} [digits] */
 export const temperature = (celsius, units, digits = 0) =>

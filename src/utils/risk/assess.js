@@ -64,7 +64,7 @@ export function createJudge(hours, bike) {
     for (let r = 0; r < reasons.length; r++) {
       badness += SEVERITY[reasons[r].severity];
     }
-    return { hour, status, reasons, road: roads[i].state, badness };
+    return { hour, bike, status, reasons, road: roads[i].state, badness };
   };
 
   return time => {

@@ -18,6 +18,7 @@ const said = ({ status, reasons }) => [
 test.each([
   [{}, ['GO']],
   [{ gustKmh: 34.9, windKmh: 24.9 }, ['GO']],
+  [{ gustKmh: 49.6, windKmh: 26.4 }, ['CAUTION', 'Gusts 49.6 km/h', 'Wind 26 km/h']],
   [{ gustKmh: 35 }, ['CAUTION', 'Gusts 35 km/h']],
   [{ gustKmh: 40, windKmh: 35 }, ['RISKY', 'Wind 35 km/h', 'Gusts 40 km/h']],
   [{ precipMm: 0.2, precipProbPct: 59 }, ['GO']],

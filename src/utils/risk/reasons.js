@@ -1,7 +1,7 @@
-/** @import { BikeType, Hour, Reason, ReasonCode, Road, Status } from '../types' */
-/** @import { Limit } from './thresholds' */
+/** @import { BikeType, Hour, Limit, Reason, ReasonCode, Road, Status } from '../types' */
+
 import { heatIndexC } from './heatIndex';
-import { LIMITS, WIND_LIMITS } from './thresholds';
+import { LIMITS, reaching, WIND_LIMITS } from './thresholds';
 import { isFreezingRain, isSnow, isThunder } from './weatherCodes';
 
 /** @type {Record<'wet' | 'ice_risk', Record<NonNullable<Road['cause']>, ReasonCode>>} */
@@ -25,10 +25,6 @@ const ROAD_REASON = {
 /** No humidity lifts the heat index to its first limit below this air temperature. */
 const HEAT_INDEX_FROM_C = 25;
 
-/** @param {number} value @param {Limit} limit @returns {Status} */
-export const reaching = (value, limit) =>
-  value >= limit.risky ? 'RISKY' : value >= limit.caution ? 'CAUTION' : 'GO';
-
 /**
  * Every rule that the hour triggers. The order breaks ties between equally severe reasons.
  * @param {Hour} hour
@@ -42,10 +38,10 @@ export function reasonsFor(hour, road, dayRainMm, bike) {
   const code = hour.weatherCode;
   /** @type {Reason[]} */
   const reasons = [];
-  /** @param {ReasonCode} reason @param {Status} severity @param {number | null} [value] */
-  const warn = (reason, severity, value = null) => {
+  /** @param {ReasonCode} reason @param {Status} severity @param {number | null} [value] @param {Limit} [limit] */
+  const warn = (reason, severity, value = null, limit) => {
     if (severity !== 'GO') {
-      reasons.push({ code: reason, severity, value });
+      reasons.push({ code: reason, severity, value, limit });
     }
   };
 
@@ -62,11 +58,12 @@ export function reasonsFor(hour, road, dayRainMm, bike) {
   }
   warn('flood', reaching(dayRainMm, LIMITS.floodMm), dayRainMm);
 
+  const { gust, wind } = WIND_LIMITS[bike];
   if (gustKmh !== null) {
-    warn('gust', reaching(gustKmh, WIND_LIMITS[bike].gust), gustKmh);
+    warn('gust', reaching(gustKmh, gust), gustKmh, gust);
   }
   if (windKmh !== null) {
-    warn('wind', reaching(windKmh, WIND_LIMITS[bike].wind), windKmh);
+    warn('wind', reaching(windKmh, wind), windKmh, wind);
   }
 
   if (precipMm !== null && precipMm > LIMITS.rainMm.caution) {

@@ -1,4 +1,4 @@
-/** @import { BikeType } from '../types' */
+/** @import { BikeType, Limit, Status } from '../types' */
 
 /** Wind limits are multiplied by this. @type {Record<BikeType, number>} */
 export const BIKE_FACTOR = {
@@ -12,7 +12,9 @@ export const BIKE_FACTOR = {
 
 export const BIKE_TYPES = /** @type {BikeType[]} */ (Object.keys(BIKE_FACTOR));
 
-/** @typedef {{ caution: number, risky: number }} Limit */
+/** @param {number} value @param {Limit} limit @returns {Status} */
+export const reaching = (value, limit) =>
+  value >= limit.risky ? 'RISKY' : value >= limit.caution ? 'CAUTION' : 'GO';
 
 export const LIMITS = {
   gustKmh: { caution: 35, risky: 50 },
