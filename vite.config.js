@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { config } from 'dotenv';
-import { defineConfig, transformWithOxc } from 'vite';
+import { defineConfig, normalizePath, transformWithOxc } from 'vite';
 import { settingsFromEnvironment, withSettings } from './tools/serve/settings.js';
 import { iconFont } from './web/iconFont.js';
 
@@ -9,8 +9,12 @@ config({ quiet: true });
 /** @param {string} path */
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
+/** The project may itself be installed under a node_modules folder. @param {string} id */
+const isOurs = id =>
+  id.startsWith(normalizePath(here('.'))) && !id.startsWith(normalizePath(here('node_modules')));
+
 export default defineConfig({
-  root: 'web',
+  root: here('web'),
   base: './',
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
@@ -23,8 +27,8 @@ export default defineConfig({
       name: 'jsx-in-js',
       enforce: 'pre',
       transform: {
-        filter: { id: { include: /\.js$/, exclude: /node_modules/ } },
-        handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx' }),
+        filter: { id: /\.js$/ },
+        handler: (code, id) => (isOurs(id) ? transformWithOxc(code, id, { lang: 'jsx' }) : null),
       },
     },
     { name: 'settings', transformIndexHtml: html => withSettings(html, settingsFromEnvironment()) },

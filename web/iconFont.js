@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
 import subsetFont from 'subset-font';
 import { ICON_NAMES } from '../src/components/theme/iconNames.js';
 
 const NAME = '@react-native-vector-icons/material-design-icons';
-const PACKAGE = new URL(`../node_modules/${NAME}/`, import.meta.url);
+const PACKAGE = pathToFileURL(createRequire(import.meta.url).resolve(`${NAME}/package.json`));
 const GLYPHS = 'glyphmaps/MaterialDesignIcons.json';
 
 async function usedGlyphs() {

@@ -1,11 +1,10 @@
 #!/usr/bin/env node
-import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import open from 'open';
 import { startStandIn } from '../standin/server.js';
 import { sampleWeather } from '../standin/weather.js';
 import { serveApp } from './appServer.js';
-import { settingsFromEnvironment } from './settings.js';
+import { buildApp } from './buildApp.js';
 
 /** Fixed, because a browser keeps what a rider saved per port. The demo's is its own. */
 const PORTS = { live: 8460, demo: 8461 };
@@ -35,11 +34,9 @@ async function main() {
   }
 
   const standIn = values.demo ? await startStandIn({ weather: sampleWeather }) : null;
-  const settings = standIn
-    ? { ...standIn.settings, apiKey: '', mapStyleUrl: '' }
-    : settingsFromEnvironment();
-  const folder = fileURLToPath(new URL('../../dist/web', import.meta.url));
-  const { origin } = await serveApp(folder, settings, Number(port));
+  const settings = standIn ? { ...standIn.settings, apiKey: '', mapStyleUrl: '' } : {};
+
+  const { origin } = await serveApp(await buildApp(), settings, Number(port));
   console.log(`Motorcycle Weather Risk (${standIn ? 'sample' : 'live'} weather): ${origin}/`);
   if (!values['no-open']) {
     await open(origin).catch(() => console.log('Open that address in a browser.'));
@@ -47,11 +44,11 @@ async function main() {
 }
 
 main().catch(error => {
-  /** @type {Record<string, string>} */
-  const hints = {
-    EADDRINUSE: `Port ${error.port} is in use. Stop what uses it, or pass --port N.`,
-    ENOENT: 'The app is not built. Run "npm run build:web" first.',
-  };
-  console.error(hints[error.code] ?? `${error.message}\n\n${USAGE}`);
+  const busy = error.code === 'EADDRINUSE';
+  console.error(
+    busy
+      ? `Port ${error.port} is in use. Stop what uses it, or pass --port N.`
+      : `${error.message}\n\n${USAGE}`,
+  );
   process.exit(1);
 });
