@@ -17,7 +17,7 @@
  *   Disclaimer: undefined,
  *   Bike: undefined,
  *   Tabs: NavigatorScreenParams<TabRoutes> | undefined,
- *   HourDetail: { spot: Spot, name: string, time: number },
+ *   HourDetail: { spot: Spot, name: string, time: number, elsewhere: boolean },
  *   Place: undefined,
  *   RideHome: undefined,
  *   ReminderForm: { id?: string },

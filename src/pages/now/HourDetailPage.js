@@ -4,21 +4,18 @@ import { useKnownForecast } from '../../api/weather/useForecast';
 import { Notice } from '../../components/base/Notice';
 import { Page } from '../../components/base/Page';
 import { Text } from '../../components/base/Text';
-import { useUnits } from '../../components/theme/Display';
-import { DecisionBox } from '../../components/verdict/DecisionBox';
 import { Conditions, FurtherReasons } from '../../components/weather/Conditions';
 import { Credit } from '../../components/weather/Credit';
-import { Freshness, STALE_NOTE } from '../../components/weather/Freshness';
-import { headline } from '../../utils/format/reasons';
+import { Freshness } from '../../components/weather/Freshness';
 import { capitalised } from '../../utils/format/text';
 import { dayTime } from '../../utils/format/time';
+import { HourVerdict } from './HourVerdict';
 import { useVerdicts } from './useVerdicts';
 import { ZoneNote } from './ZoneNote';
 
 /** @param {StackProps<'HourDetail'>} props */
 export function HourDetailPage({ navigation, route }) {
-  const { spot, name, time } = route.params;
-  const units = useUnits();
+  const { spot, name, time, elsewhere } = route.params;
   const verdicts = useVerdicts(useKnownForecast(spot));
   const assessment = verdicts?.judge(time);
   return (
@@ -38,14 +35,9 @@ export function HourDetailPage({ navigation, route }) {
             />
             <ZoneNote name={name} offset={verdicts.foreignOffset} />
           </View>
-          <DecisionBox
-            status={assessment.status}
-            reason={headline(assessment, units)}
-            notes={[verdicts.stale && STALE_NOTE]}
-            greyed={verdicts.stale}
-          />
+          <HourVerdict assessment={assessment} stale={verdicts.stale} elsewhere={elsewhere} />
           <FurtherReasons assessment={assessment} />
-          <Conditions assessment={assessment} greyed={verdicts.stale} />
+          <Conditions assessment={assessment} greyed={verdicts.stale || elsewhere} />
           <Credit sources={['weather']} />
         </>
       ) : (

@@ -4,8 +4,8 @@ import { Freshness } from '../../components/weather/Freshness';
 import { isStale } from '../../utils/forecast/freshness';
 import { cellLabel } from '../../utils/geo/grid';
 import { createJudge } from '../../utils/risk/assess';
+import { HourVerdict } from './HourVerdict';
 import { NowHeader } from './NowHeader';
-import { NowVerdict } from './NowVerdict';
 
 const notYet = () => {};
 
@@ -26,7 +26,8 @@ export function LaunchPage({ forecast, spot, place, bike, onPress }) {
       >
         <Freshness fetchedAt={forecast.fetchedAt} notice={forecast.notice} now={now} />
       </NowHeader>
-      <NowVerdict
+      <HourVerdict
+        testID="decision"
         assessment={createJudge(forecast.hours, bike)(now)}
         stale={isStale(forecast.fetchedAt, now)}
         onPress={onPress}

@@ -9,9 +9,10 @@ import { Page } from '../../components/base/Page';
 import { Waiting } from '../../components/base/Waiting';
 import { Credit } from '../../components/weather/Credit';
 import { Freshness } from '../../components/weather/Freshness';
+import { HourVerdict } from './HourVerdict';
 import { NowDetails } from './NowDetails';
 import { NowHeader } from './NowHeader';
-import { NowVerdict } from './NowVerdict';
+
 import { useNowPlace } from './useNowPlace';
 import { useVerdicts } from './useVerdicts';
 import { WindChillSheet } from './WindChillSheet';
@@ -20,7 +21,7 @@ import { ZoneNote } from './ZoneNote';
 /** @param {TabProps<'Now'>} props */
 export function NowPage({ navigation, route }) {
   const now = useNowPlace();
-  const { name, place, spot, problem, locationProblem, refresh } = now;
+  const { name, place, spot, elsewhere, problem, locationProblem, refresh } = now;
   const verdicts = useVerdicts(now.forecast);
   const present = verdicts?.slots[0].assessment ?? null;
   const [pulling, setPulling] = useState(false);
@@ -28,8 +29,9 @@ export function NowPage({ navigation, route }) {
   const pickPlace = () => navigation.navigate('Place');
   const setRideHome = useCallback(() => navigation.navigate('RideHome'), [navigation]);
   const openHour = useCallback(
-    (/** @type {number} */ time) => spot && navigation.navigate('HourDetail', { spot, name, time }),
-    [navigation, spot, name],
+    (/** @type {number} */ time) =>
+      spot && navigation.navigate('HourDetail', { spot, name, time, elsewhere }),
+    [navigation, spot, name, elsewhere],
   );
   const pull = () => {
     setPulling(true);
@@ -60,10 +62,11 @@ export function NowPage({ navigation, route }) {
       </NowHeader>
 
       {verdicts && (
-        <NowVerdict
+        <HourVerdict
+          testID="decision"
           assessment={present}
           stale={verdicts.stale}
-          elsewhere={now.elsewhere}
+          elsewhere={elsewhere}
           onPress={() => navigation.setParams({ windChill: true })}
         />
       )}
@@ -110,7 +113,7 @@ export function NowPage({ navigation, route }) {
         <>
           <NowDetails
             verdicts={verdicts}
-            greyed={verdicts.stale || now.elsewhere}
+            greyed={verdicts.stale || elsewhere}
             onOpenHour={openHour}
             onSetRideHome={setRideHome}
           />

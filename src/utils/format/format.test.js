@@ -34,6 +34,20 @@ test("a zone that the device does not know uses the reply's offset", () => {
   expect(foreignOffset({ name: 'Europe/Lisbon', offsetS: 0 }, london, noon)).toBeNull();
 });
 
+test('a zone is read correctly on a phone that forces 24-hour times', () => {
+  const { DateTimeFormat } = Intl;
+  const forced = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { ...options, hour12: false }),
+    );
+  const times = ['America/Denver', 'Africa/Accra'].map(name =>
+    clockTime(noon, { ...clock, zone: { name, offsetS: 3600 } }),
+  );
+  forced.mockRestore();
+  expect(times).toEqual(['06:00', '12:00']);
+});
+
 test('days are named from the local calendar', () => {
   expect([10, 11, 35].map(h => dayTime(noon + h * HOUR, clock))).toEqual([
     '23:00',

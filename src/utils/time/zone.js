@@ -14,7 +14,7 @@ function createReader(timeZone) {
   try {
     formatter = new Intl.DateTimeFormat('en-US', {
       timeZone,
-      hour12: false,
+
       year: 'numeric',
       month: 'numeric',
       day: 'numeric',
@@ -26,8 +26,11 @@ function createReader(timeZone) {
   }
   /** @type {OffsetReader} */
   const exact = time => {
-    const [month, day, year, hour, minute] = formatter.format(time).split(/\D+/).map(Number);
-    return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(time / MINUTE) * MINUTE;
+    const text = formatter.format(time);
+    const [month, day, year, dial, minute] = text.split(/\D+/).map(Number);
+    // A phone's own 24-hour setting can override the one asked for, so either form is read.
+    const hour = /[AP]M/.test(text) ? (dial % 12) + (text.includes('PM') ? 12 : 0) : dial % 24;
+    return Date.UTC(year, month - 1, day, hour, minute) - Math.floor(time / MINUTE) * MINUTE;
   };
   // Intl is slow on phones, so it is asked once a day, and per time only on a clock-change day.
   /** @type {Record<number, number>} */

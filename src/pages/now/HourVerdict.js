@@ -10,23 +10,24 @@ import { hasWindChill } from '../../utils/risk/windChill';
  * @param {Assessment | null} props.assessment Null once the forecast's hours have run out.
  * @param {boolean} props.stale
  * @param {boolean} [props.elsewhere] The rider may no longer be at this place.
- * @param {() => void} props.onPress
+ * @param {() => void} [props.onPress] Opens the wind chill sheet.
+ * @param {string} [props.testID]
  */
-export function NowVerdict({ assessment, stale, elsewhere, onPress }) {
+export function HourVerdict({ assessment, stale, elsewhere, onPress, testID }) {
   const units = useUnits();
   if (!assessment) {
     const reason = 'The saved forecast does not cover this hour';
-    return <DecisionBox testID="decision" status={null} reason={reason} />;
+    return <DecisionBox testID={testID} status={null} reason={reason} />;
   }
   return (
     <DecisionBox
-      testID="decision"
+      testID={testID}
       status={assessment.status}
       reason={headline(assessment, units)}
       notes={[
         stale && STALE_NOTE,
         elsewhere && 'For your last known place',
-        hasWindChill(assessment.hour.tempC) && 'Tap for wind chill',
+        onPress && hasWindChill(assessment.hour.tempC) && 'Tap for wind chill',
       ]}
       greyed={stale || (elsewhere && assessment.status === 'GO')}
       onPress={onPress}
