@@ -59,6 +59,7 @@ async function analyseToComo() {
   await choose('route-destination', 'Como');
   await tap('analyse');
   await verdict('GO', 'route-decision');
+  await screen.findAllByTestId('route-point');
 }
 
 async function addReminder() {
