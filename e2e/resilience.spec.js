@@ -23,11 +23,14 @@ test('a failed save is reported, and made good by trying again', async ({ app, p
 test('a render error shows a way back', async ({ app, page }) => {
   await app.start();
   await app.expectVerdict('GO');
-  await page.evaluate(() => {
-    window.flatMap = Array.prototype.flatMap;
-    Object.assign(Array.prototype, { flatMap: null });
-  });
-  await app.id('hour-row').first().click();
+  await app
+    .id('hour-row')
+    .first()
+    .evaluate(row => {
+      window.flatMap = Array.prototype.flatMap;
+      Object.assign(Array.prototype, { flatMap: null });
+      row.click();
+    });
   await expect(app.text('Something went wrong')).toBeVisible();
   await page.evaluate(() => {
     Object.assign(Array.prototype, { flatMap: window.flatMap });

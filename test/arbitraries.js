@@ -21,7 +21,7 @@ const FIELDS = {
 };
 
 /** Changes to a mild hour: any of its values, any of them missing. */
-export const hourChange = fc.record(
+const hourChange = fc.record(
   Object.fromEntries(Object.entries(FIELDS).map(([name, values]) => [name, fc.option(values)])),
   { requiredKeys: [] },
 );

@@ -2,7 +2,6 @@
 export const ICON_NAMES = /** @type {const} */ ([
   'alert',
   'alert-circle-outline',
-  'bell-off-outline',
   'bell-outline',
   'bookmark-outline',
   'check',

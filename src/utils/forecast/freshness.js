@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '../time/durations';
 
 export const REFRESH_AFTER = 10 * MINUTE;
-export const STALE_AFTER = 3 * HOUR;
+const STALE_AFTER = 3 * HOUR;
 
 /** Counted in the clock's whole minutes. @param {number} fetchedAt @param {number} now */
 export const ageOf = (fetchedAt, now) =>

@@ -50,7 +50,7 @@ export function stripLabels(time, { zone, hour12 }) {
 }
 
 /** "2 h 5 min". @param {number} milliseconds */
-export function duration(milliseconds) {
+function duration(milliseconds) {
   const span = moment.duration(milliseconds);
   const hours = Math.floor(span.asHours());
   if (hours >= 48) {

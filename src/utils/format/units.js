@@ -15,7 +15,7 @@ const trimmed = (value, digits) => String(Number(value.toFixed(digits)));
 const inMiles = units => units.speedUnit === 'mph';
 
 /** @param {Units} units */
-export const speedUnitName = units => (inMiles(units) ? 'mph' : 'km/h');
+const speedUnitName = units => (inMiles(units) ? 'mph' : 'km/h');
 
 /** @param {number} kmh @param {Units} units @param {number} [digits] */
 export const speedNumber = (kmh, units, digits = 0) =>

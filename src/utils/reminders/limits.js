@@ -3,7 +3,7 @@
 export const MAX_LABEL = 40;
 
 /** Under the 50 triggers that the notification library documents for Android. */
-export const MAX_TRIGGERS = 49;
+const MAX_TRIGGERS = 49;
 
 /**
  * Why the reminder cannot join or replace its namesake in the list, or null if it can.

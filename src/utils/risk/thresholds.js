@@ -1,7 +1,7 @@
 /** @import { BikeType, Limit, Status } from '../types' */
 
 /** Wind limits are multiplied by this. @type {Record<BikeType, number>} */
-export const BIKE_FACTOR = {
+const BIKE_FACTOR = {
   scooter: 0.85,
   naked: 1,
   sport: 1,

@@ -6,7 +6,7 @@ import { createJudge } from '../risk/assess';
 import { concern, worstOf } from '../risk/status';
 import { HOUR } from '../time/durations';
 
-export const MAX_LISTED_POINTS = 12;
+const MAX_LISTED_POINTS = 12;
 
 /**
  * @typedef {Sample & { forecast: Forecast | null, judge: Judge }} CoursePoint
