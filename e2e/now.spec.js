@@ -226,3 +226,24 @@ test('a launch asks once, even when the answer is 429', async ({ app }) => {
   await app.skip(2 * MINUTE);
   expect(app.forecastRequests()).toHaveLength(2);
 });
+
+test('a launch reads the cached forecast once, and the position once', async ({ app, page }) => {
+  await app.start();
+  await app.expectVerdict('GO');
+  app.cutNetwork();
+  await page.addInitScript(() => {
+    window.reads = { forecast: 0, position: 0 };
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      window.reads.forecast += Number(key.includes('forecast/'));
+      return getItem.call(this, key);
+    };
+    navigator.geolocation.getCurrentPosition = found => {
+      window.reads.position++;
+      found({ coords: { latitude: 45.4642, longitude: 9.19 } });
+    };
+  });
+  await app.restart();
+  await expect(app.id('outlook-hour')).toHaveCount(48);
+  expect(await page.evaluate(() => window.reads)).toEqual({ forecast: 1, position: 1 });
+});

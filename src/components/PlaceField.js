@@ -15,7 +15,7 @@ const whereabouts = ({ name, label }) =>
 /**
  * A text field with its suggestions.
  * @param {React.ComponentProps<typeof TextField> & {
- *   search: PlaceSearch, picked?: Place | false | null, onPick: (place: Place) => void, onPickHere?: (() => void) | false,
+ *   search: PlaceSearch, picked?: Place | false | null, onPick: (place: Place) => void, onPickHere?: () => void,
  * }} props
  */
 export function PlaceField({ search, picked, onPick, onPickHere, ...field }) {

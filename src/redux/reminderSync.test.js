@@ -7,6 +7,7 @@ import { openStore, reminder } from '../../test/openStore';
 import { scheduler } from '../api/device/notifications';
 import { reminderDeleted, saveReminder, selectReminders } from './remindersSlice';
 import { syncRequested } from './scheduleSlice';
+import { unreadSetAside } from './storageSlice';
 
 const setClock = time => jest.spyOn(Date, 'now').mockReturnValue(Date.parse(time));
 const alarms = () =>
@@ -89,7 +90,7 @@ test('49 triggers are allowed, and switching on a fiftieth is not', async () => 
   expect(phone.alarms.size).toBe(49);
 });
 
-test('what failed to load is never cancelled', async () => {
+test('what failed to load is never cancelled, until the rider sets it aside', async () => {
   const { act, storage } = await launch();
   await act(saveReminder(reminder('a')));
   const failing = await launch(
@@ -103,8 +104,10 @@ test('what failed to load is never cancelled', async () => {
   expect(Object.keys(alarms())).toEqual(['a:1', 'a:2', 'a:3', 'a:4', 'a:5']);
 
   storage.entries.set('reminder/a', 'damaged');
-  await launch(storage);
+  const damaged = await launch(storage);
   expect(phone.alarms.size).toBe(5);
+  await damaged.act(unreadSetAside('reminder/'));
+  expect(phone.alarms.size).toBe(0);
 });
 
 test('1,000 sequences of edits, restarts, lost alarms and crashes end with exactly the right triggers', async () => {

@@ -19,9 +19,7 @@ export const storageSlice = createSlice({
   extraReducers: builder =>
     builder.addCase(settingsChosen, (state, action) => {
       const replaced = Object.keys(action.payload).map(name => SETTING + name);
-      if (replaced.some(key => state.unread.includes(key))) {
-        state.unread = state.unread.filter(key => !replaced.includes(key));
-      }
+      state.unread = state.unread.filter(key => !replaced.includes(key));
     }),
 });
 

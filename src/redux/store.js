@@ -8,7 +8,7 @@ import { createReminderSync } from './reminderSync';
 import { routesAdapter, routesSlice } from './routesSlice';
 import { scheduleSlice, syncRequested } from './scheduleSlice';
 import { settingsSlice } from './settingsSlice';
-import { saveFinished, storageSlice } from './storageSlice';
+import { saveFinished, storageSlice, unreadSetAside } from './storageSlice';
 
 const reducer = combineSlices(
   settingsSlice,
@@ -28,14 +28,12 @@ const reducer = combineSlices(
 export function createStore({ storage, scheduler }, saved) {
   /** Storage follows every change, and the schedule follows storage. @type {Middleware<{}, RootState>} */
   const follow = api => next => action => {
-    const before = api.getState();
+    const before = api.getState().reminders;
     const result = next(action);
-    const after = api.getState();
     if (!saveFinished.match(action)) {
       const saving = save();
-      const changed =
-        before.reminders !== after.reminders || before.storage.unread !== after.storage.unread;
-      if (changed || syncRequested.match(action)) {
+      const edited = api.getState().reminders !== before;
+      if (edited || unreadSetAside.match(action) || syncRequested.match(action)) {
         saving.then(sync);
       }
     }

@@ -11,6 +11,6 @@ export const settingsFromEnvironment = () => ({
 /** Adds to the settings that the page already holds. @param {string} html @param {Settings} settings */
 export const withSettings = (html, settings) =>
   html.replace(/(<script id="settings"[^>]*>)([^<]*)/, (_, tag, held) => {
-    const merged = { ...JSON.parse(held), ...JSON.parse(JSON.stringify(settings)) };
+    const merged = { ...JSON.parse(held), ...settings };
     return tag + JSON.stringify(merged).replace(/</g, '\\u003c');
   });

@@ -12,6 +12,9 @@ export function usePosition(enabled) {
     ...positionQuery,
     enabled,
     refetchInterval: REFRESH_AFTER,
+    // The launch has just asked.
+    refetchOnMount: false,
+    retryOnMount: false,
   });
   // With no earlier position, `error` is cleared for as long as another attempt takes.
   const problem = kindOf(error) ?? (errorUpdatedAt > dataUpdatedAt ? 'timeout' : null);

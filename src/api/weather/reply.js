@@ -23,7 +23,7 @@ const column = (min, max) =>
 
 const COLUMNS = {
   temperature_2m: column(-95, 65),
-  // The provider's interpolation has been seen to overshoot on humidity and visibility, in fog.
+  // The provider's interpolation has been seen to overshoot on humidity and visibility.
   relative_humidity_2m: column(0, 110),
   precipitation: column(0, 500),
   precipitation_probability: column(0, 100),

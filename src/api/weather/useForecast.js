@@ -48,7 +48,8 @@ const cachedQuery = spot =>
     queryKey: ['weather', 'cached', spot && spotKey(spot)],
     queryFn: spot ? () => readForecast(spot) : skipToken,
     structuralSharing: false,
-    refetchOnWindowFocus: false,
+    // Anything newer in storage came through the live query, which is read first.
+    staleTime: Infinity,
     refetchOnReconnect: false,
   });
 

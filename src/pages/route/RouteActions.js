@@ -1,5 +1,6 @@
 /** @import { Analysed } from './useRouteAnalysis' */
 import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { Linking } from 'react-native';
 import { EXPLANATION, kindOf } from '../../api/problem';
 import { Button } from '../../components/base/Button';
@@ -21,9 +22,10 @@ function saveFailure(error) {
 /** @param {{ analysed: Analysed }} props */
 export function RouteActions({ analysed: { itinerary, samples } }) {
   const dispatch = useAppDispatch();
-  const key = itineraryKey(itinerary);
-  const saved = useAppSelector(state =>
-    selectRoutes(state).some(route => itineraryKey(route) === key),
+  const routes = useAppSelector(selectRoutes);
+  const saved = useMemo(
+    () => routes.map(itineraryKey).includes(itineraryKey(itinerary)),
+    [routes, itinerary],
   );
   const saving = useMutation({ mutationFn: () => dispatch(saveRoute(itinerary)) });
   const url = googleMapsUrl(itinerary, samples[samples.length - 1].spot.cell);
